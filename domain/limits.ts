@@ -1,0 +1,33 @@
+const MEGABYTE = 1024 * 1024
+
+/** Limits that the app checks before saving, so that it never stores what the server rejects. */
+export const LIMITS = {
+  titleLength: 100,
+  noteLength: 4000,
+  servings: 50,
+  ingredientCount: 200,
+  ingredientNameLength: 200,
+  ingredientNoteLength: 500,
+  unitLength: 40,
+  sectionLength: 100,
+  quantity: 1_000_000_000,
+  stepCount: 100,
+  stepLength: 4000,
+  tagCount: 30,
+  tagLength: 50,
+  photoCount: 10,
+  audioCount: 100,
+  urlLength: 2000,
+  displayNameLength: 40,
+  groupNameLength: 40,
+  chatMessageLength: 1000,
+  importTextLength: 30_000,
+  importPhotoCount: 4,
+  monthlyPhotoImportCount: 5,
+  pushChangeCount: 500,
+  pushBytes: 10 * MEGABYTE,
+  archiveBytes: 4096 * MEGABYTE,
+  archiveEntryCount: 50_000,
+  archiveEntryBytes: 50 * MEGABYTE,
+  pageBytes: 5 * MEGABYTE,
+} as const

@@ -1,0 +1,10 @@
+import type { RecordFields } from "@/domain/records/types"
+
+export type PlanRoutes = {
+  PlanEntryEditor:
+    { entryId?: string; initialFields?: Partial<RecordFields<"plan_entries">> } | undefined
+  AddToShopping: { recipeId: string; servings: number }
+  Suggestions: undefined
+  /** Adds `recipeId` to the cooking session, or resumes the session. */
+  Cooking: { recipeId: string; servings?: number } | undefined
+}
