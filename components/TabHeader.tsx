@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+
+import { PAGE_MARGIN, spacing } from "@/theme/metrics"
+
+import { OfflineBadge } from "./sync/OfflineBadge"
+import { Text } from "./Text"
+
+interface TabHeaderProps {
+  title: string
+  /** A line above the title. */
+  caption?: string
+  actions?: ReactNode
+  /** Shown under the title, such as a segmented control. */
+  children?: ReactNode
+}
+
+/** The large title of a tab. It includes the Offline badge. */
+export function TabHeader({ title, caption, actions, children }: TabHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          {!!caption && <Text variant="caption">{caption}</Text>}
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+        </View>
+        <View style={styles.actions}>
+          <OfflineBadge />
+          {actions}
+        </View>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingHorizontal: PAGE_MARGIN, paddingVertical: spacing.sm },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    minHeight: 44,
+  },
+  titles: { flexShrink: 1 },
+  actions: {
+    flexDirection: "row",
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+  },
+})
