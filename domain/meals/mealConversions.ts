@@ -1,0 +1,18 @@
+import type { CalendarDate } from "@/domain/dates/calendarDate"
+import type { MealRecord, RecordFields } from "@/domain/records/types"
+
+/** The fields that "Make it a recipe" opens the recipe editor with. */
+export function toRecipeFields(meal: MealRecord): Partial<RecordFields<"recipes">> {
+  return { title: meal.title, photoUrls: meal.photoUrls, note: meal.note, origin: "meal" }
+}
+
+/** The fields that "Plan again" opens the plan entry editor with. */
+export function toPlanEntryFields(
+  meal: Pick<MealRecord, "kind" | "title" | "recipeId" | "restaurantName">,
+  date: CalendarDate,
+  isRecipeReadable: boolean,
+): Partial<RecordFields<"plan_entries">> {
+  if (meal.kind === "out") return { date, type: "eatOut", text: meal.restaurantName ?? meal.title }
+  if (isRecipeReadable) return { date, type: "recipe", recipeId: meal.recipeId, text: meal.title }
+  return { date, type: "text", text: meal.title }
+}
