@@ -1,0 +1,55 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Notice } from "@/components/Notice"
+import type { Collection } from "@/domain/records/types"
+import { useSyncError } from "@/hooks/sync/useSyncError"
+import { useMenu } from "@/hooks/useMenu"
+import { useServices } from "@/hooks/useServices"
+import { getErrorMessage } from "@/services/api/getErrorMessage"
+
+interface SyncErrorNoticeProps {
+  collection: Collection
+  recordId: string
+  /** Names the record, where the screen does not. */
+  title?: string
+}
+
+/** Says why the server rejected a record's change, with Retry and Discard. Otherwise empty. */
+export function SyncErrorNotice({
+  collection,
+  recordId,
+  title,
+}: SyncErrorNoticeProps): ReactElement | null {
+  const { t } = useTranslation()
+  const { records } = useServices()
+  const openMenu = useMenu()
+  const syncError = useSyncError(collection, recordId)
+  if (!syncError) return null
+
+  function confirmDiscard(): void {
+    openMenu({
+      title: t("account.sync.discardTitle"),
+      message: t("account.sync.discardMessage"),
+      items: [
+        {
+          label: t("account.sync.discard"),
+          isDestructive: true,
+          onSelect: () => records.discardChange(collection, recordId),
+        },
+      ],
+    })
+  }
+
+  return (
+    <Notice
+      tone="error"
+      title={title ?? t("account.sync.failedTitle")}
+      message={getErrorMessage(syncError, t)}
+      actions={[
+        { label: t("common.retry"), onPress: () => records.retryChange(collection, recordId) },
+        { label: t("account.sync.discard"), onPress: confirmDiscard },
+      ]}
+    />
+  )
+}

@@ -1,0 +1,199 @@
+import { parseJsonObject } from "@/domain/sync/json"
+import { convertToCreate } from "@/domain/sync/localRecord"
+import { sanitizeText } from "@/domain/sync/sanitizeFields"
+import { getData } from "@/services/api/createApi"
+import type { Device } from "@/services/device/device"
+import type { Media } from "@/services/media/Media"
+import type { QueryCacheStorage } from "@/services/query/QueryCacheStorage"
+import type { StoredValues } from "@/services/sync/loadStorage"
+import { migrateRecords, type MigrationProgress } from "@/services/sync/migrateRecords"
+import type { SyncDependencies } from "@/services/sync/pushChanges"
+import { throwIfAborted } from "@/services/sync/RetryingTask"
+import { ACCOUNT_KEY, FORMAT_VERSION_KEY, parseRecordKey } from "@/services/sync/storageKeys"
+import type { Account, AccountStore } from "@/stores/accountStore"
+import { clearAccountStores } from "@/stores/createPersistedStore"
+
+const TOKEN_KEY = "sessionToken"
+
+/** What the server answers to a verified code or ID token. */
+export interface Session {
+  token: string
+  account: Account
+}
+
+interface SignInOptions {
+  signal?: AbortSignal
+  onProgress?(progress: MigrationProgress): void
+}
+
+interface Dependencies extends SyncDependencies {
+  device: Pick<Device, "recordStorage" | "secretStorage">
+  accountStore: AccountStore
+  media: Media
+  queryCache: QueryCacheStorage
+}
+
+/** Sign-in and sign-out. Their steps are ordered so that a crash after any of them is safe. */
+export class AccountService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  get store(): AccountStore {
+    return this.dependencies.accountStore
+  }
+
+  async load(values: StoredValues): Promise<void> {
+    const { device, queryCache } = this.dependencies
+    const account = parseAccount(values.get(ACCOUNT_KEY) ?? null)
+    // The iOS Keychain survives an uninstall, so a token can outlive its account.
+    if (!account) return this.removeToken()
+    // An unreadable token is an expired session, not a reason to keep the app from opening.
+    const token = await device.secretStorage.getItem(TOKEN_KEY).catch(() => null)
+    await queryCache.open(account.id)
+    this.store.setState({ account, token })
+  }
+
+  /** True when signing in as `account` first removes the data of another account. */
+  isAnotherAccount(account: Account): boolean {
+    const currentAccount = this.store.getState().account
+    return (
+      currentAccount !== null &&
+      currentAccount.id !== account.id &&
+      currentAccount.email !== account.email
+    )
+  }
+
+  /** Uploads the device's data under `session`. After a failure, call it again to continue. */
+  async signIn(session: Session, options: SignInOptions = {}): Promise<void> {
+    if (this.isAnotherAccount(session.account)) await this.signOut()
+    this.store.setState({ isChangingSession: true })
+    try {
+      await this.startSession(session, options)
+    } finally {
+      this.store.setState({ isChangingSession: false })
+    }
+  }
+
+  /** Removes the account's data from the device. It does not wait for the network. */
+  async signOut(): Promise<void> {
+    const { token } = this.store.getState()
+    // Offline, the server's session is left to expire: the device no longer holds its token.
+    if (token) this.dependencies.api.POST("/auth/sign-out", { token }).catch(() => {})
+    await this.removeLocalData()
+  }
+
+  async deleteAccount(deleteCommunityRecipes: boolean): Promise<void> {
+    const params = { query: { deleteCommunityRecipes } }
+    await this.dependencies.api.DELETE("/account", { params, timeoutMs: 60_000 })
+    await this.removeLocalData()
+  }
+
+  /** `token` is needed only before sign-in has finished. */
+  async saveDisplayName(displayName: string, token?: string): Promise<Account> {
+    const body = { displayName: sanitizeText(displayName) }
+    const account = await getData(this.dependencies.api.PATCH("/account", { body, token }))
+    this.updateAccount(account)
+    return account
+  }
+
+  /** Picks up a display name that was changed on another device. */
+  async refresh(): Promise<void> {
+    this.updateAccount(await getData(this.dependencies.api.GET("/account")))
+  }
+
+  /** Stops syncing and forgets the token. The account and its queued changes stay. */
+  async endSession(): Promise<void> {
+    this.store.setState({ token: null })
+    await this.removeToken()
+  }
+
+  private async startSession(
+    { token, account }: Session,
+    { signal = new AbortController().signal, onProgress = () => {} }: SignInOptions,
+  ): Promise<void> {
+    const { database, device, media, queryCache, queue } = this.dependencies
+    await this.endSession()
+    await this.convertRecordsOfReplacedAccount(account)
+
+    this.setAccount(account)
+    database.removeCursor()
+    media.markUploadsUnverified()
+    await queue.flush()
+    await migrateRecords(this.dependencies, {
+      token,
+      accountId: account.id,
+      importCount: null,
+      signal,
+      onProgress,
+    })
+    await queue.flush()
+    throwIfAborted(signal)
+    await device.secretStorage.setItem(TOKEN_KEY, token)
+    await queryCache.open(account.id)
+    this.store.setState({ token })
+  }
+
+  private async removeLocalData(): Promise<void> {
+    const { database, device, media, queryCache, queue } = this.dependencies
+    this.store.setState({ token: null, isChangingSession: true })
+    queue.discardPendingWrites()
+    database.removeCursor()
+    await queue.flush()
+
+    database.clear()
+    for (const key of await device.recordStorage.getAllKeys()) {
+      if (key !== ACCOUNT_KEY && key !== FORMAT_VERSION_KEY) queue.remove(key)
+    }
+    await queue.flush()
+    await media.clear()
+    await queryCache.clear()
+    clearAccountStores()
+
+    queue.remove(ACCOUNT_KEY)
+    await queue.flush()
+    this.store.setState({ account: null, isChangingSession: false })
+    await this.removeToken()
+  }
+
+  // The address has a new account id when the server was restored from a backup that is older
+  // than the account. The server accepts no record of the former id, except as a new record.
+  private async convertRecordsOfReplacedAccount(account: Account): Promise<void> {
+    const { database, queue } = this.dependencies
+    const formerId = this.store.getState().account?.id
+    if (formerId === undefined || formerId === account.id) return
+    const changedAt = new Date().toISOString()
+    database.update(
+      database
+        .listKeys()
+        .filter((key) => database.get(key).serverRecord?.ownerId === formerId)
+        // A favorite's id is derived from the account id, so it cannot be carried over.
+        .filter((key) => parseRecordKey(key).collection !== "favorites")
+        .map((key) => [key, (record) => convertToCreate(record, changedAt)]),
+    )
+    await queue.flush()
+  }
+
+  private updateAccount(account: Account): void {
+    const currentAccount = this.store.getState().account
+    const isRenamed =
+      currentAccount?.id === account.id && currentAccount.displayName !== account.displayName
+    if (isRenamed) this.setAccount(account)
+  }
+
+  private setAccount({ id, email, displayName }: Account): void {
+    const account = { id, email, displayName }
+    this.dependencies.queue.set(ACCOUNT_KEY, account)
+    this.store.setState({ account })
+  }
+
+  // A token that stays behind is removed at the next start, or refused by the server.
+  private removeToken(): Promise<void> {
+    return this.dependencies.device.secretStorage.removeItem(TOKEN_KEY).catch(() => {})
+  }
+}
+
+function parseAccount(text: string | null): Account | null {
+  const { id, email, displayName } = parseJsonObject(text) ?? {}
+  const isValid =
+    typeof id === "string" && typeof email === "string" && typeof displayName === "string"
+  return isValid ? { id, email, displayName } : null
+}

@@ -1,0 +1,97 @@
+import type { QueryClient } from "@tanstack/react-query"
+
+import { createAccountStore } from "@/stores/accountStore"
+import { hydratePersistedStores } from "@/stores/createPersistedStore"
+
+import { AccountService } from "./account/AccountService"
+import { Connection } from "./api/Connection"
+import { createApi, type Api } from "./api/createApi"
+import type { Device } from "./device/device"
+import { Media } from "./media/Media"
+import { createQueryClient } from "./query/createQueryClient"
+import { QueryCacheStorage } from "./query/QueryCacheStorage"
+import { Realtime } from "./realtime/Realtime"
+import { loadStorage } from "./sync/loadStorage"
+import { LocalDatabase } from "./sync/LocalDatabase"
+import { Records } from "./sync/Records"
+import { StorageQueue } from "./sync/StorageQueue"
+import { Sync } from "./sync/Sync"
+import { refreshServerData, startSyncTriggers } from "./sync/syncTriggers"
+
+/** The capabilities that the services use. Benchmarks and the simulation supply only these. */
+export type ServiceDevice = Pick<
+  Device,
+  "cacheStorage" | "ids" | "mediaFiles" | "network" | "recordStorage" | "secretStorage"
+>
+
+export interface Services<FullDevice extends ServiceDevice = Device> {
+  device: FullDevice
+  apiUrl: string
+  account: AccountService
+  api: Api
+  connection: Connection
+  media: Media
+  queryClient: QueryClient
+  realtime: Realtime
+  records: Records
+  storageQueue: StorageQueue
+  sync: Sync
+  /** Loads the device's data, and starts syncing without waiting for the network. */
+  start(): Promise<void>
+  /** Syncs, and refetches the queries in use. Call it when the app comes to the foreground. */
+  refresh(): void
+  stop(): void
+}
+
+export function createServices<FullDevice extends ServiceDevice>({
+  device,
+  apiUrl,
+}: {
+  device: FullDevice
+  apiUrl: string
+}): Services<FullDevice> {
+  const { ids, mediaFiles, network } = device
+  const accountStore = createAccountStore()
+  const queue = new StorageQueue(device.recordStorage)
+  const database = new LocalDatabase(queue)
+  const connection = new Connection(accountStore, () => void account.endSession())
+  const api = createApi(apiUrl, network, connection)
+  const queryClient = createQueryClient()
+  const queryCache = new QueryCacheStorage(queryClient, device.cacheStorage)
+  const media = new Media({ apiUrl, connection, database, ids, mediaFiles, network, queue })
+  const dependencies = { accountStore, api, database, ids, media, queue }
+  const sync = new Sync(dependencies)
+  const account: AccountService = new AccountService({ ...dependencies, device, queryCache })
+  let stopSyncTriggers: (() => void) | undefined
+
+  const services: Services<FullDevice> = {
+    device,
+    apiUrl,
+    account,
+    api,
+    connection,
+    media,
+    queryClient,
+    realtime: new Realtime(network, apiUrl),
+    records: new Records({ ...dependencies, onWrite: () => void sync.run() }),
+    storageQueue: queue,
+    sync,
+    async start() {
+      hydratePersistedStores(device.cacheStorage)
+      const values = await loadStorage(device.recordStorage, queue)
+      await mediaFiles.open()
+      database.load(values)
+      media.load(values)
+      await account.load(values)
+      stopSyncTriggers = startSyncTriggers(services)
+    },
+    refresh: () => refreshServerData(services),
+    stop() {
+      stopSyncTriggers?.()
+      sync.stop()
+      queue.stop()
+      queryCache.close()
+    },
+  }
+  return services
+}
