@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import type { ReactElement } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 
+import { SyncBanner } from "@/components/sync/SyncBanner"
 import { useTheme } from "@/theme/ThemeProvider"
 
 import { navigationRef } from "./navigationRef"
@@ -25,18 +26,20 @@ export function RootNavigator(): ReactElement {
       ref={navigationRef}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {recipeScreens}
-        {importScreens}
-        {mealScreens}
-        {planScreens}
-        {groupScreens}
-        {communityScreens}
-        {accountScreens}
-      </Stack.Navigator>
+      <SyncBanner onSignIn={() => navigationRef.navigate("SignIn")}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {recipeScreens}
+          {importScreens}
+          {mealScreens}
+          {planScreens}
+          {groupScreens}
+          {communityScreens}
+          {accountScreens}
+        </Stack.Navigator>
+      </SyncBanner>
     </NavigationContainer>
   )
 }

@@ -4,16 +4,8 @@ import Svg, { Ellipse, Path } from "react-native-svg"
 
 import { useTheme } from "@/theme/ThemeProvider"
 
-import { ILLUSTRATION_SHAPES, type Shape } from "./shapes"
+import { ILLUSTRATION_PAINTS, ILLUSTRATION_SHAPES, type Shape } from "./shapes"
 
-// The same in both themes, like ink on paper; only the ellipse behind them changes.
-const PAINTS = {
-  ink: "#2D2925",
-  rose: "#BA7F79",
-  paper: "#FFFDF9",
-  gold: "#EBCB7F",
-  sage: "#9DBB9F",
-}
 const BACKDROP_COLORS = { light: "#F3E4E2", dark: "#E3CFCB" }
 
 export type IllustrationName = keyof typeof ILLUSTRATION_SHAPES
@@ -34,8 +26,8 @@ export function Illustration({ name, width = 190 }: IllustrationProps): ReactEle
           <Path
             key={path}
             d={path}
-            fill={fill ? PAINTS[fill] : "none"}
-            stroke={PAINTS[stroke ?? "ink"]}
+            fill={fill ? ILLUSTRATION_PAINTS[fill] : "none"}
+            stroke={ILLUSTRATION_PAINTS[stroke ?? "ink"]}
             strokeWidth={3}
             strokeLinecap="round"
             strokeLinejoin="round"

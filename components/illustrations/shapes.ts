@@ -1,3 +1,12 @@
+// The same in both themes, like ink on paper; only the ellipse behind them changes.
+export const ILLUSTRATION_PAINTS = {
+  ink: "#2D2925",
+  rose: "#BA7F79",
+  paper: "#FFFDF9",
+  gold: "#EBCB7F",
+  sage: "#9DBB9F",
+}
+
 /** An SVG path on a 200 by 150 canvas. It has an ink outline unless `stroke` names another. */
 export interface Shape {
   path: string

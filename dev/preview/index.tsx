@@ -1,0 +1,42 @@
+/** The browser preview: the real app on fake device adapters. */
+import "./preview.css"
+import "./previewGlobals"
+
+import { registerRootComponent } from "expo"
+import type { ReactElement } from "react"
+
+import { AppRoot } from "@/AppRoot"
+import { createFakeDevice } from "@/dev/fakes/createFakeDevice"
+import { navigationRef } from "@/navigation/navigationRef"
+import { createServices } from "@/services/createServices"
+import type { Device } from "@/services/device/device"
+import { expoImageEditor } from "@/services/device/imageEditor"
+
+import { browserNetwork } from "./browserNetwork"
+import { createIndexedDbMediaFiles } from "./storage/indexedDbMediaFiles"
+import {
+  createIndexedDbRecordStorage,
+  createIndexedDbSecretStorage,
+} from "./storage/indexedDbStorage"
+import { localCacheStorage } from "./storage/localCacheStorage"
+
+const fakeDevice = createFakeDevice()
+
+const device: Device = {
+  ...fakeDevice,
+  cacheStorage: localCacheStorage,
+  imageEditor: expoImageEditor,
+  mediaFiles: createIndexedDbMediaFiles(),
+  network: browserNetwork,
+  recordStorage: createIndexedDbRecordStorage(),
+  secretStorage: createIndexedDbSecretStorage(),
+}
+
+const services = createServices({ device, apiUrl: window.okawariApiUrl ?? "http://127.0.0.1:8000" })
+window.okawari = { services, device: fakeDevice, navigation: navigationRef }
+
+function PreviewApp(): ReactElement {
+  return <AppRoot services={services} />
+}
+
+registerRootComponent(PreviewApp)
