@@ -1,0 +1,13 @@
+import { useState } from "react"
+import type { LayoutChangeEvent } from "react-native"
+
+import type { Size } from "@/domain/photos/cropRegion"
+
+/** Returns a view's size, null until it is laid out, and the `onLayout` handler that reads it. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null)
+  return [
+    size,
+    ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height }),
+  ]
+}
