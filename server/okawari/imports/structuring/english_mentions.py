@@ -1,0 +1,191 @@
+"""Finds the ingredients that an English sentence names, with their amounts."""
+
+import re
+
+from okawari.imports.structuring.english_numbers import DIGITS, convert_numbers
+from okawari.imports.structuring.mentions import Mention
+from okawari.imports.structuring.words import (
+    FOOD_SUFFIXES,
+    FOODS,
+    KITCHEN_NOUNS,
+    TIME_AND_HEAT_UNITS,
+    UNITS,
+    VAGUE_AMOUNTS,
+    VERBS,
+    inflect_nouns,
+    inflect_verbs,
+)
+from okawari.imports.vocabulary import ENGLISH, create_alternation
+
+NUMBER = re.compile(rf"(?:{DIGITS})(?:-\d{{1,5}})?")
+PHRASE = create_alternation(entry for entry in FOODS | ENGLISH["varieties"] if " " in entry)
+TOKEN = re.compile(rf"{NUMBER.pattern}|\b{PHRASE}\b|[^\W\d_]+(?:['-][a-z]+)*|[,.;:!?]")
+MODIFIERS = ENGLISH["varieties"] | ENGLISH["descriptors"]
+NON_FOODS = (
+    ENGLISH["function_words"]
+    | inflect_nouns(ENGLISH["counted_nouns"])
+    | inflect_verbs(VERBS)
+    | KITCHEN_NOUNS
+    | TIME_AND_HEAT_UNITS
+    | UNITS
+    | VAGUE_AMOUNTS
+)
+# Foods that form one name with a food before them: "olive oil", but not "salt pepper".
+COMPOUND_HEADS = FOOD_SUFFIXES | inflect_nouns(
+    frozenset(
+        "bean bread broth butter cheese clove cream flour jam lettuce masala milk mince mushroom"
+        " mustard noodle oil pasta rice sausage soda starch steak stock sugar syrup tomato tortilla"
+        " vinegar wine yogurt yolk".split()
+    )
+)
+SEASONINGS = frozenset(
+    ["salt", "pepper", "sugar", "flour", "butter", "oil", "water", "milk", "eggs"]
+)
+# Words for a whole class, which refer back to ingredients that were already named.
+GENERIC_FOODS = inflect_nouns(
+    frozenset(["meat", "vegetable", "fish", "herb", "fruit", "pasta", "greens"])
+)
+MAX_UNKNOWN_NAME_WORD_COUNT = 3
+MAX_NAME_WORD_COUNT = 5
+
+
+def find_english_mentions(sentence: str) -> list[Mention]:
+    tokens = TOKEN.findall(convert_numbers(sentence.lower().replace("’", "'")))
+    mentions: list[Mention] = []
+    index, previous_unit = 0, ""
+    while index < len(tokens):
+        amount, name_start = read_amount(tokens, index, previous_unit)
+        name, name_end = read_name(
+            tokens, name_start, is_announced=announces_food(tokens, index, name_start)
+        )
+        if not name or is_false_mention(tokens, name_start, name_end, has_amount=bool(amount)):
+            index = max(name_end if name else name_start, index + 1)
+            continue
+        if not amount:
+            amount, name_end = read_trailing_amount(tokens, name_end)
+        mentions.append(create_mention(name, amount))
+        previous_unit = amount[-1] if len(amount) > 1 else previous_unit
+        index = name_end
+    return mentions
+
+
+def get_token(tokens: list[str], index: int) -> str:
+    return tokens[index] if 0 <= index < len(tokens) else ""
+
+
+def skip_tokens(tokens: list[str], index: int, skipped: frozenset[str]) -> int:
+    end = min(index + MAX_NAME_WORD_COUNT, len(tokens))
+    return next((offset for offset in range(index, end) if tokens[offset] not in skipped), end)
+
+
+def read_amount(tokens: list[str], index: int, previous_unit: str) -> tuple[list[str], int]:
+    """Return the number and unit that start at `index`, and the index of the name after them."""
+    token = tokens[index]
+    has_number = token in ("a", "an", "another") or NUMBER.fullmatch(token) is not None
+    number = token if NUMBER.fullmatch(token) else "1"
+    unit_index = skip_tokens(tokens, index + 1, MODIFIERS) if has_number else index
+    unit = get_token(tokens, unit_index)
+    has_of = get_token(tokens, unit_index + 1) == "of"
+    if unit in VAGUE_AMOUNTS and (has_of or unit == "few"):
+        return [], unit_index + 1 + has_of
+    if unit in UNITS and (has_number or has_of):
+        is_measured = has_number or not unit.endswith("s")
+        if has_of or get_token(tokens, unit_index + 1) not in ENGLISH["function_words"] | {""}:
+            return [number, unit] if is_measured else [], unit_index + 1 + has_of
+    if not has_number or (token == "a" and get_token(tokens, index + 1) == "little"):
+        return [], index + (token == "some")
+    # In "3 tablespoons of soy sauce and 2 of vinegar", the second unit is implied.
+    if get_token(tokens, index + 1) == "of" and previous_unit:
+        return [number, previous_unit], index + 2
+    return [number], index + 1
+
+
+def announces_food(tokens: list[str], amount_start: int, name_start: int) -> bool:
+    """Return whether the amount is followed by an ingredient even if no word list has it."""
+    amount = tokens[amount_start:name_start]
+    return bool(amount) and amount not in (["a"], ["an"], ["another"], ["1"])
+
+
+def read_name(tokens: list[str], start: int, *, is_announced: bool) -> tuple[str, int]:
+    """Return the name that starts at `start`, or "", and the index after it."""
+    start = skip_tokens(tokens, start, ENGLISH["descriptors"] - ENGLISH["varieties"])
+    end = skip_tokens(tokens, start, MODIFIERS)
+    if is_announced:
+        limit = end + MAX_UNKNOWN_NAME_WORD_COUNT
+        while end < limit and is_unknown_word(get_token(tokens, end)):
+            end += 1
+    has_unknown_word = any(map(is_unknown_word, tokens[start:end]))
+    if get_token(tokens, end) in FOODS or (
+        has_unknown_word and get_token(tokens, end) in FOOD_SUFFIXES
+    ):
+        end += 1
+        while end - start < MAX_NAME_WORD_COUNT and extends_name(tokens, end):
+            end += 1
+    elif not has_unknown_word:
+        return "", start
+    words = [word for word in tokens[start:end] if word not in ENGLISH["descriptors"]]
+    return " ".join(words), end
+
+
+def is_unknown_word(token: str) -> bool:
+    is_known = token in FOODS or token in NON_FOODS or token in MODIFIERS or token in FOOD_SUFFIXES
+    return token[:1].isalpha() and not is_known and not token.endswith(("ly", "ed"))
+
+
+def extends_name(tokens: list[str], index: int) -> bool:
+    previous, token = tokens[index - 1], get_token(tokens, index)
+    if token == "pepper" or token == "peppers":
+        return previous in ("cayenne", "chilli", "chili", "jalapeno", "poblano", "serrano")
+    is_verb = token in VERBS and get_token(tokens, index + 1) in ("the", "it", "them", "a")
+    return token in COMPOUND_HEADS and previous not in SEASONINGS and not is_verb
+
+
+def is_false_mention(tokens: list[str], start: int, end: int, *, has_amount: bool) -> bool:
+    """Reject "cream the butter", "the rice cooker", "no salt" and "put the meat back"."""
+    previous, following = get_token(tokens, start - 1), get_token(tokens, end)
+    if following in ("cooker", "towel", "knife", "grinder", "pan", "pot", "mixture", "board"):
+        return True
+    if has_amount:
+        return False
+    is_verb = (
+        tokens[start] in VERBS
+        and end == start + 1
+        and following in ("the", "it", "them", "in", "together")
+    )
+    is_generic = previous == "the" and tokens[start] in GENERIC_FOODS
+    return (
+        (is_verb and previous not in ("the", "some", "of"))
+        or is_generic
+        or previous in ("no", "without")
+    )
+
+
+def read_trailing_amount(tokens: list[str], index: int) -> tuple[list[str], int]:
+    """Read the amount in "the flour, about 200 grams", unless it starts the next ingredient."""
+    start = skip_tokens(tokens, index, frozenset([",", "about", "around", "maybe", "like", "just"]))
+    number, unit = get_token(tokens, start), get_token(tokens, start + 1)
+    if not (NUMBER.fullmatch(number) or number == "a"):
+        return [], index
+    following = tokens[start + 2 : start + 4]
+    if unit == "of" and following[:1] in (["them"], ["those"]):
+        return [number], start + 3
+    ends_clause = (
+        not following
+        or following == ["of", "it"]
+        or (
+            following[0] != "of"
+            and (following[0] in ENGLISH["function_words"] or not following[0].isalpha())
+        )
+    )
+    if unit in UNITS and ends_clause:
+        return ["1" if number == "a" else number, unit], start + 2
+    return [], index
+
+
+def create_mention(name: str, amount: list[str]) -> Mention:
+    words = name.split()
+    singulars = [re.sub(r"(?<=o)es$|s$", "", word) for word in words]
+    terms = inflect_nouns(
+        frozenset([*words, *singulars, " ".join(words[-2:]), " ".join(singulars)])
+    )
+    return Mention(name, " ".join([*amount, name]), terms)

@@ -1,0 +1,160 @@
+"""Splits pasted text into lines without markup, list markers or hard wrapping."""
+
+import re
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+from functools import cached_property
+
+from okawari.imports.structuring.line_kinds import (
+    INGREDIENT_LABELS,
+    STEP_LABELS,
+    Kind,
+    classify_line,
+)
+from okawari.imports.structuring.words import contains_food, is_japanese, join_text
+
+
+class Marker(Enum):
+    NONE = auto()
+    BULLET = auto()
+    NUMBER = auto()
+    HEADING = auto()
+
+
+@dataclass(frozen=True)
+class Line:
+    text: str
+    marker: Marker = Marker.NONE
+    starts_block: bool = False
+    is_doubtful: bool = False
+    # The height of a recognized line relative to the page's median. Typed lines have none.
+    relative_height: float | None = None
+
+    @cached_property
+    def kind(self) -> Kind:
+        kind = classify_line(self.text)
+        is_plain = kind in (Kind.FRAGMENT, Kind.INSTRUCTION, Kind.PROSE)
+        return Kind.SUBHEADING if self.marker is Marker.HEADING and is_plain else kind
+
+
+MARKERS = {
+    Marker.HEADING: re.compile(r"#{1,6}\s+"),
+    Marker.NUMBER: re.compile(
+        r"(?:step\s*\d{1,2}\s*[:.)-]?|\d{1,2}(?:[.．](?!\d)|\.(?=\d{2,}[度℃分])|[)）、])"
+        r"|[(（]\d{1,2}[)）](?!\s*[a-z]*\d)|[①-⑳❶-❿]|\d️?⃣)\s*",
+        re.IGNORECASE,
+    ),
+    Marker.BULLET: re.compile(
+        r"(?:[-*+]\s*)?\[[ xX]?\]\s*|(?:[-*+–—•‣◦▪▫·・･●○◯■□◆◇▢☐☑✓✔✅►▶→]️?\s*)+"
+    ),
+}
+INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u2060\ufeff\ud800-\udfff]")
+# The "[10/01, 18:02] Name:" that a chat app puts before each copied message.
+CHAT_PREFIX = re.compile(r"\[[\d/.,: APMapm\u202f-]{4,30}\] ?[^:]{1,30}: ")
+EMPHASIS = re.compile(r"(\*\*|__)(.{1,200}?)\1")
+INLINE_HEADING = re.compile(
+    rf"(?:^\W{{0,3}}|(?<=[.!。] )|(?<=。))((?:{INGREDIENT_LABELS}|{STEP_LABELS})"
+    r"(?: ?[(（][^()（）]{1,20}[)）])?) ?[:：】]\s*(?=\S)",
+    re.IGNORECASE,
+)
+# A comma inside parentheses or inside a number does not separate items.
+LIST_SEPARATOR = re.compile(r"(?:[;、，]|,(?!\d{3}|\d\D))(?![^()（）]{0,60}[)）])\s*(?:and )?")
+UNFINISHED_END = re.compile(r"(?:[,、&]|\b(?:a|and|for|in|into|of|or|the|to|until|with))$")
+SENTENCE_END = re.compile(r"[.!?:。！？][\"')）]?$")
+MIN_WRAPPED_LENGTH = 60
+
+
+def create_line(text: str, *, starts_block: bool = False) -> Line:
+    for marker, pattern in MARKERS.items():
+        match = pattern.match(text)
+        if match and match.end() < len(text):
+            return Line(text[match.end() :], marker, starts_block)
+    return Line(text, Marker.NONE, starts_block)
+
+
+def remove_markup(raw_line: str) -> str:
+    text = " ".join(raw_line.split()).lstrip("> ")
+    if prefix := CHAT_PREFIX.match(text):
+        text = text[prefix.end() :]
+    return EMPHASIS.sub(r"\2", text).strip("| ")
+
+
+def split_lines(text: str) -> list[Line]:
+    lines: list[Line] = []
+    starts_block = True
+    previous_text, previous_indent = "", 0
+    raw_lines = [INVISIBLE_CHARACTERS.sub("", line) for line in text.splitlines()]
+    for raw_line in raw_lines:
+        content = remove_markup(raw_line)
+        if not content.strip("-=_*~—─|: "):
+            starts_block = True
+            continue
+        line = create_line(content, starts_block=starts_block)
+        indent = len(raw_line) - len(raw_line.lstrip())
+        if lines and is_continuation(previous_text, line, is_indented=indent > previous_indent):
+            lines[-1] = replace(lines[-1], text=join_text(lines[-1].text, line.text))
+        else:
+            lines.append(line)
+            previous_indent = indent
+        previous_text, starts_block = line.text, False
+    return [part for line in lines for part in split_inline_lists(line)]
+
+
+def is_continuation(previous_text: str, line: Line, *, is_indented: bool) -> bool:
+    if line.starts_block or line.marker is not Marker.NONE:
+        return False
+    previous_kind = classify_line(previous_text)
+    is_unfinished = UNFINISHED_END.search(previous_text[-10:]) is not None
+    if line.kind is Kind.MEASURED and previous_kind in (Kind.MEASURED, Kind.FRAGMENT):
+        return False
+    if is_unfinished or previous_text.count("(") > previous_text.count(")"):
+        return True
+    if len(previous_text) < MIN_WRAPPED_LENGTH or previous_kind is Kind.METADATA:
+        return False
+    starts_mid_sentence = line.text[0].islower() and line.kind in (Kind.FRAGMENT, Kind.PROSE)
+    return is_indented or (starts_mid_sentence and not SENTENCE_END.search(previous_text[-2:]))
+
+
+def split_inline_lists(line: Line) -> list[Line]:
+    """Split "Ingredients: a, b. Method: c" and "2 eggs, 1 cup milk, salt" into a line each."""
+    first_text, *labelled_parts = INLINE_HEADING.split(line.text)
+    if not labelled_parts:
+        items = split_items(line.text)
+        if not is_ingredient_list(items):
+            return [line]
+        return [
+            replace(line, text=items[0]),
+            *(replace(line, text=item, starts_block=False) for item in items[1:]),
+        ]
+    lines = [replace(line, text=first_text.strip())] if first_text.strip() else []
+    for label, content in zip(labelled_parts[::2], labelled_parts[1::2], strict=True):
+        heading = Line(label, starts_block=True)
+        items = split_items(content) if heading.kind is Kind.INGREDIENTS_HEADING else [content]
+        lines += [
+            heading,
+            *(replace(create_line(item.strip()), is_doubtful=line.is_doubtful) for item in items),
+        ]
+    return lines
+
+
+def split_items(text: str) -> list[str]:
+    """Split at commas, keeping a preparation such as "chopped" with the item before it."""
+    items: list[str] = []
+    for part in filter(None, map(str.strip, LIST_SEPARATOR.split(text.strip().rstrip(".。")))):
+        is_item = is_japanese(part) or contains_food(part) or classify_line(part) is Kind.MEASURED
+        if is_item or not items:
+            items.append(part)
+        else:
+            items[-1] += f", {part}"
+    return items
+
+
+def is_ingredient_list(items: list[str]) -> bool:
+    if len(items) < 2:
+        return False
+    kinds = [classify_line(item) for item in items]
+    measured_food_count = sum(
+        kind is Kind.MEASURED and contains_food(item)
+        for item, kind in zip(items, kinds, strict=True)
+    )
+    return measured_food_count >= 2 and set(kinds) <= {Kind.MEASURED, Kind.FRAGMENT}
