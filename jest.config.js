@@ -3,7 +3,7 @@ const sharedConfig = {
   modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/preview/package.json"],
   // These packages publish ES modules or untranspiled source.
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation|uuid|htmlparser2|dom|entities))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation|fast-check|pure-rand|uuid|htmlparser2|dom|entities))",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],

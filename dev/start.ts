@@ -1,0 +1,37 @@
+/** `npm run dev`: the server, Metro for phones and the browser preview. */
+import { existsSync } from "node:fs"
+
+import concurrently from "concurrently"
+
+if (!existsSync("server/.venv/bin/python")) {
+  console.error("The server's packages are missing. Run: poetry -C server install")
+  process.exit(1)
+}
+
+console.log(`
+  Preview  http://localhost:8082
+  API      http://localhost:8000
+  Metro    http://localhost:8081 (for a development build on a phone)
+
+  Sign-in codes are printed below.
+`)
+
+const { result } = concurrently(
+  [
+    // A phone reaches the API over the local network, so it listens on every interface.
+    {
+      name: "server",
+      cwd: "server",
+      command: ".venv/bin/python -m dev.serve --host 0.0.0.0 --port 8000",
+    },
+    { name: "metro", command: "expo start --dev-client --port 8081" },
+    {
+      name: "preview",
+      command: "expo start dev/preview --web --port 8082",
+      env: { BROWSER: "none" },
+    },
+  ],
+  { killOthersOn: ["failure", "success"], prefixColors: "auto" },
+)
+
+result.catch(() => (process.exitCode = 1))
