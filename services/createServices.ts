@@ -54,7 +54,7 @@ export function createServices<FullDevice extends ServiceDevice>({
   const accountStore = createAccountStore()
   const queue = new StorageQueue(device.recordStorage)
   const database = new LocalDatabase(queue)
-  const connection = new Connection(accountStore, () => void account.endSession())
+  const connection = new Connection(accountStore, () => void account.expireSession())
   const api = createApi(apiUrl, network, connection)
   const queryClient = createQueryClient()
   const queryCache = new QueryCacheStorage(queryClient, device.cacheStorage)

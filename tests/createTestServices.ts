@@ -18,6 +18,7 @@ export function createTestServices<TestDevice extends ServiceDevice & { network:
   device: TestDevice,
 ): { services: Services<TestDevice>; server: TestServer } {
   const sync = attachFakeSyncServer(device.network, TEST_ACCOUNT)
+  device.network.setHandler("GET /groups", () => [])
   const services = createServices({ device, apiUrl: TEST_API_URL })
   return { services, server: { ...device.network, sync } }
 }

@@ -7,6 +7,7 @@ import { useStore } from "zustand"
 import { Notice } from "@/components/Notice"
 import { useIsSessionExpired } from "@/hooks/useAccount"
 import { useServices } from "@/hooks/useServices"
+import { useSignInScreenStore } from "@/stores/signInScreen"
 import { createStyles } from "@/theme/createStyles"
 import { PAGE_MARGIN, spacing } from "@/theme/metrics"
 
@@ -26,8 +27,9 @@ export function SyncBanner({ children, onSignIn }: SyncBannerProps): ReactElemen
   const isSessionExpired = useIsSessionExpired()
   const [isExpiryDismissed, setIsExpiryDismissed] = useState(false)
   if (isExpiryDismissed && !isSessionExpired) setIsExpiryDismissed(false)
+  const isSignInOpen = useSignInScreenStore((state) => state.isOpen)
 
-  const isShown = hasStorageFailed || (isSessionExpired && !isExpiryDismissed)
+  const isShown = hasStorageFailed || (isSessionExpired && !isExpiryDismissed && !isSignInOpen)
   const contentInsets = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown])
 
   return (

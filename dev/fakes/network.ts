@@ -19,6 +19,8 @@ export interface FakeNetwork extends Network {
   emittedEvents: { event: string; payload: unknown }[]
   /** `route` is like `GET /groups/{groupId}`; braces match any one path segment. */
   setHandler(route: string, handler: RequestHandler): void
+  /** Like `setHandler`, for the next matching request only. */
+  setHandlerOnce(route: string, handler: RequestHandler): void
   /** The handler returns the acknowledgement of an event that the app emits. */
   setSocketHandler(event: string, handler: (payload: unknown) => unknown): void
   emitServerEvent(event: string, payload?: unknown): void
@@ -46,6 +48,16 @@ export function createFakeNetwork(): FakeNetwork {
     requests: [],
     emittedEvents: [],
     setHandler: (route, handler) => void handlers.unshift([route, handler]),
+    setHandlerOnce(route, handler) {
+      const entry: [string, RequestHandler] = [
+        route,
+        (request) => {
+          handlers.splice(handlers.indexOf(entry), 1)
+          return handler(request)
+        },
+      ]
+      handlers.unshift(entry)
+    },
     setSocketHandler: (event, handler) => void socketHandlers.set(event, handler),
     emitServerEvent: (event, payload) => sockets.forEach(({ onEvent }) => onEvent(event, payload)),
     setConnected(isConnected) {

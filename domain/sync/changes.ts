@@ -62,28 +62,42 @@ export function createChange(
 /** Returns one change with the effect of `earlier` followed by `later`. */
 export function mergeChanges(earlier: Change | null, later: Change): Change {
   if (!earlier) return later
+  const changedFields = { ...earlier.changedFields, ...later.changedFields }
   const baseFields = { ...earlier.baseFields }
-  for (const [name, laterBase] of Object.entries(later.baseFields)) {
+  for (const name of Object.keys(later.changedFields)) {
     if (!(name in earlier.changedFields)) {
-      baseFields[name] = laterBase
+      if (name in later.baseFields) baseFields[name] = later.baseFields[name]
     } else if (MERGED_LIST_FIELDS.has(name)) {
-      baseFields[name] = mergeListBases(name, earlier, later)
+      const { base, changed } = mergeListEdits(getListEdit(earlier, name), getListEdit(later, name))
+      baseFields[name] = base
+      changedFields[name] = changed
     }
   }
-  const changedFields = applyChange(earlier.changedFields, later)
   return { changedFields, baseFields, changedAt: later.changedAt }
 }
 
-// A pull between two edits can bring items that the earliest base lacks. The merged base holds
-// them too; otherwise keeping one would count as an addition, and removing one as nothing.
-function mergeListBases(name: string, earlier: Change, later: Change): unknown[] {
-  const earlierBase = toList(earlier.baseFields[name])
-  const laterBase = toList(later.baseFields[name])
-  const laterList = toList(later.changedFields[name])
-  const earlierAdditions = subtractList(toList(earlier.changedFields[name]), earlierBase)
+interface ListEdit {
+  base: unknown[]
+  changed: unknown[]
+}
+
+function getListEdit(change: Change, name: string): ListEdit {
+  return { base: toList(change.baseFields[name]), changed: toList(change.changedFields[name]) }
+}
+
+// A pull between two edits can bring items that the earliest base lacks. Against that base,
+// keeping such an item would count as an addition, and removing it as nothing.
+function mergeListEdits(earlier: ListEdit, later: ListEdit): ListEdit {
+  const listAdditions = ({ base, changed }: ListEdit) => subtractList(changed, base)
+  const listRemovals = ({ base, changed }: ListEdit) => subtractList(base, changed)
   const additions = [
-    ...subtractList(laterList, laterBase),
-    ...subtractList(earlierAdditions, subtractList(laterBase, laterList)),
+    ...subtractList(listAdditions(earlier), listRemovals(later)),
+    ...listAdditions(later),
   ]
-  return subtractList([...new Set([...earlierBase, ...laterBase])], additions)
+  const removals = [
+    ...subtractList(listRemovals(earlier), listAdditions(later)),
+    ...listRemovals(later),
+  ]
+  const changed = [...new Set([...subtractList(later.changed, removals), ...additions])]
+  return { changed, base: [...new Set([...subtractList(changed, additions), ...removals])] }
 }

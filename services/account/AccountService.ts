@@ -12,6 +12,7 @@ import { throwIfAborted } from "@/services/sync/RetryingTask"
 import { ACCOUNT_KEY, FORMAT_VERSION_KEY, parseRecordKey } from "@/services/sync/storageKeys"
 import type { Account, AccountStore } from "@/stores/accountStore"
 import { clearAccountStores } from "@/stores/createPersistedStore"
+import { useGuestImportCount } from "@/stores/guestImportCount"
 
 const TOKEN_KEY = "sessionToken"
 
@@ -21,10 +22,7 @@ export interface Session {
   account: Account
 }
 
-interface SignInOptions {
-  signal?: AbortSignal
-  onProgress?(progress: MigrationProgress): void
-}
+type ProgressListener = (progress: MigrationProgress) => void
 
 interface Dependencies extends SyncDependencies {
   device: Pick<Device, "recordStorage" | "secretStorage">
@@ -35,6 +33,8 @@ interface Dependencies extends SyncDependencies {
 
 /** Sign-in and sign-out. Their steps are ordered so that a crash after any of them is safe. */
 export class AccountService {
+  private sessionChange: AbortController | undefined
+
   constructor(private readonly dependencies: Dependencies) {}
 
   get store(): AccountStore {
@@ -63,14 +63,9 @@ export class AccountService {
   }
 
   /** Uploads the device's data under `session`. After a failure, call it again to continue. */
-  async signIn(session: Session, options: SignInOptions = {}): Promise<void> {
+  async signIn(session: Session, onProgress: ProgressListener = () => {}): Promise<void> {
     if (this.isAnotherAccount(session.account)) await this.signOut()
-    this.store.setState({ isChangingSession: true })
-    try {
-      await this.startSession(session, options)
-    } finally {
-      this.store.setState({ isChangingSession: false })
-    }
+    await this.changeSession((signal) => this.startSession(session, signal, onProgress))
   }
 
   /** Removes the account's data from the device. It does not wait for the network. */
@@ -78,13 +73,13 @@ export class AccountService {
     const { token } = this.store.getState()
     // Offline, the server's session is left to expire: the device no longer holds its token.
     if (token) this.dependencies.api.POST("/auth/sign-out", { token }).catch(() => {})
-    await this.removeLocalData()
+    await this.changeSession(() => this.removeLocalData())
   }
 
   async deleteAccount(deleteCommunityRecipes: boolean): Promise<void> {
     const params = { query: { deleteCommunityRecipes } }
     await this.dependencies.api.DELETE("/account", { params, timeoutMs: 60_000 })
-    await this.removeLocalData()
+    await this.changeSession(() => this.removeLocalData())
   }
 
   /** `token` is needed only before sign-in has finished. */
@@ -101,40 +96,56 @@ export class AccountService {
   }
 
   /** Stops syncing and forgets the token. The account and its queued changes stay. */
-  async endSession(): Promise<void> {
+  async expireSession(): Promise<void> {
     this.store.setState({ token: null })
     await this.removeToken()
   }
 
+  /** Stops syncing, cancels a sign-in that is still running, and runs `operation`. */
+  private async changeSession(operation: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    this.sessionChange?.abort()
+    this.sessionChange = new AbortController()
+    const { signal } = this.sessionChange
+    this.store.setState({ token: null, isChangingSession: true })
+    try {
+      await operation(signal)
+    } finally {
+      if (!signal.aborted) this.store.setState({ isChangingSession: false })
+    }
+  }
+
   private async startSession(
     { token, account }: Session,
-    { signal = new AbortController().signal, onProgress = () => {} }: SignInOptions,
+    signal: AbortSignal,
+    onProgress: ProgressListener,
   ): Promise<void> {
     const { database, device, media, queryCache, queue } = this.dependencies
-    await this.endSession()
+    await this.removeToken()
     await this.convertRecordsOfReplacedAccount(account)
+    throwIfAborted(signal)
 
     this.setAccount(account)
     database.removeCursor()
     media.markUploadsUnverified()
     await queue.flush()
+    const { importsMonth: month, importsUsedThisMonth: count } = useGuestImportCount.getState()
     await migrateRecords(this.dependencies, {
       token,
       accountId: account.id,
-      importCount: null,
+      importCount: month === null ? null : { month, count },
       signal,
       onProgress,
     })
     await queue.flush()
     throwIfAborted(signal)
     await device.secretStorage.setItem(TOKEN_KEY, token)
+    throwIfAborted(signal)
     await queryCache.open(account.id)
     this.store.setState({ token })
   }
 
   private async removeLocalData(): Promise<void> {
     const { database, device, media, queryCache, queue } = this.dependencies
-    this.store.setState({ token: null, isChangingSession: true })
     queue.discardPendingWrites()
     database.removeCursor()
     await queue.flush()
@@ -150,7 +161,7 @@ export class AccountService {
 
     queue.remove(ACCOUNT_KEY)
     await queue.flush()
-    this.store.setState({ account: null, isChangingSession: false })
+    this.store.setState({ account: null })
     await this.removeToken()
   }
 

@@ -9,7 +9,7 @@ import {
   parseLocalRecord,
   type LocalRecord,
 } from "@/domain/sync/localRecord"
-import { COLLECTIONS, isCollection, toVisibleRecord } from "@/domain/sync/visibleRecord"
+import { COLLECTIONS, isCollection, toRecord } from "@/domain/sync/collections"
 
 import type { StoredValues } from "./loadStorage"
 import { CORRUPT_KEY_PREFIX, CURSOR_KEY, parseRecordKey, RECORD_KEY_PREFIX } from "./storageKeys"
@@ -137,7 +137,8 @@ export class LocalDatabase {
   private indexVisibleRecord(collection: Collection, id: string, record: LocalRecord): void {
     const visibleRecords = this.visibleRecords[collection]
     const previous = visibleRecords.get(id)
-    const current = toVisibleRecord(collection, id, getCurrentFields(record)) ?? undefined
+    const fields = getCurrentFields(record)
+    const current = fields.deleted ? undefined : (toRecord(collection, id, fields) ?? undefined)
     // Equal values keep their identity, so that screens and WeakMap caches skip them.
     const next = previous ? replaceEqualDeep(previous, current) : current
     if (next === previous) return

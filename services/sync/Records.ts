@@ -6,12 +6,12 @@ import { createChange } from "@/domain/sync/changes"
 import type { JsonObject } from "@/domain/sync/json"
 import { addEdit, getCurrentFields, type SyncError } from "@/domain/sync/localRecord"
 import { sanitizeFields } from "@/domain/sync/sanitizeFields"
-import { COLLECTIONS } from "@/domain/sync/visibleRecord"
+import { COLLECTIONS, toRecord } from "@/domain/sync/collections"
 import type { Ids } from "@/services/device/ids"
 import type { AccountStore } from "@/stores/accountStore"
 
 import type { LocalDatabase, RecordUpdate } from "./LocalDatabase"
-import { getRecordKey } from "./storageKeys"
+import { getRecordKey, parseRecordKey } from "./storageKeys"
 import type { StorageQueue } from "./StorageQueue"
 
 /** `id` and `createdAt` are generated unless given, as they are when a backup is restored. */
@@ -50,6 +50,19 @@ export class Records {
   /** Returns the records that are not deleted, in no particular order. */
   list<C extends Collection>(collection: C): readonly RecordsByCollection[C][] {
     return this.store.getState().lists[collection]
+  }
+
+  /** Returns the deleted records whose content the server has not yet purged. It scans them all. */
+  listDeleted<C extends Collection>(collection: C): RecordsByCollection[C][] {
+    const { database } = this.dependencies
+    const prefix = getRecordKey(collection, "")
+    return database.listKeys().flatMap((key) => {
+      if (!key.startsWith(prefix)) return []
+      const fields = getCurrentFields(database.get(key))
+      return (
+        (fields.deleted === true && toRecord(collection, key.slice(prefix.length), fields)) || []
+      )
+    })
   }
 
   create<C extends Collection>(collection: C, fields: NewRecord<C>): RecordsByCollection[C] {
@@ -124,6 +137,11 @@ export class Records {
 
   getSyncError(collection: string, id: string): SyncError | null {
     return this.dependencies.database.get(getRecordKey(collection, id)).syncError
+  }
+
+  /** Returns the record of a key in `failedKeys`, which may be deleted or incomplete. */
+  getFailedRecord(key: string): { collection: string; recordId: string; fields: JsonObject } {
+    return { ...parseRecordKey(key), fields: getCurrentFields(this.dependencies.database.get(key)) }
   }
 
   retryChange(collection: string, id: string): void {

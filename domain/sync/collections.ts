@@ -39,15 +39,14 @@ export function isCollection(name: string): name is Collection {
 }
 
 /**
- * Returns the record that screens show, or null when it is deleted or incomplete. A record is
- * incomplete when access to it ended while a change to it was queued.
+ * Returns `fields` as a record with defaults filled, or null when they are incomplete, as they are
+ * when access to the record ended while a change to it was queued.
  */
-export function toVisibleRecord<C extends Collection>(
+export function toRecord<C extends Collection>(
   collection: C,
   id: string,
   fields: JsonObject,
 ): RecordsByCollection[C] | null {
-  if (fields.deleted === true) return null
   const record: JsonObject = {
     ...RECORD_DEFAULTS[collection],
     ...SERVER_FIELD_DEFAULTS[collection],

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/Button"
+import { Card, RowCard } from "@/components/Card"
+import { CheckRow } from "@/components/CheckRow"
+import { ListRow } from "@/components/ListRow"
+import { Notice } from "@/components/Notice"
+import { Screen } from "@/components/Screen"
+import { Section } from "@/components/Section"
+import { StackHeader } from "@/components/StackHeader"
+import { OfflineBadge } from "@/components/sync/OfflineBadge"
+import { Text } from "@/components/Text"
+import { useDeleteAccount } from "@/hooks/account/useDeleteAccount"
+import { getErrorMessage } from "@/services/api/getErrorMessage"
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation()
+  const [deleteCommunityRecipes, setDeleteCommunityRecipes] = useState(false)
+  const { isDeleting, error, confirmDeletion } = useDeleteAccount()
+
+  return (
+    <Screen
+      header={<StackHeader title={t("account.deleteAccount.title")} actions={<OfflineBadge />} />}
+      footer={
+        <>
+          {error && <Notice tone="error" message={getErrorMessage(error, t)} />}
+          <Button
+            label={t("account.deleteAccount.title")}
+            variant="danger"
+            isLoading={isDeleting}
+            onPress={() => confirmDeletion(deleteCommunityRecipes)}
+          />
+        </>
+      }
+    >
+      <Text variant="heading" role="heading">
+        {t("account.deleteAccount.heading")}
+      </Text>
+      <Section title={t("account.deleteAccount.deletedTitle")} level="minor">
+        <RowCard>
+          <ListRow icon="book-outline" title={t("account.deleteAccount.journal")} />
+          <ListRow icon="calendar-outline" title={t("account.deleteAccount.lists")} />
+          <ListRow icon="chatbubbles-outline" title={t("account.deleteAccount.messages")} />
+        </RowCard>
+      </Section>
+      <Section title={t("account.deleteAccount.keptTitle")} level="minor">
+        <Card>
+          <ListRow icon="people-outline" title={t("account.deleteAccount.groupRecords")} />
+        </Card>
+      </Section>
+      <Section title={t("account.deleteAccount.communityTitle")} level="minor">
+        <Card>
+          <CheckRow
+            title={t("account.deleteAccount.deleteCommunityRecipes")}
+            subtitle={t("account.deleteAccount.communityRecipes")}
+            isChecked={deleteCommunityRecipes}
+            onChange={setDeleteCommunityRecipes}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  )
+}
