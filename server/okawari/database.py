@@ -1,0 +1,70 @@
+import asyncio
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+from typing import Any, ClassVar
+from uuid import UUID
+
+from sqlalchemy import URL, DateTime, MetaData, Text, Uuid, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from okawari.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[str]: ARRAY(Text),
+        list[UUID]: ARRAY(Uuid),
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select the psycopg driver for a plain `postgresql://` or `postgres://` URL."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Statement parameters hold users' text, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation takes longer than any query of this server.
+            "options": "-c jit=off -c timezone=UTC",
+        },
+    )
+
+
+def run_in_transaction(
+    settings: Settings, operation: Callable[[AsyncSession], Awaitable[None]]
+) -> None:
+    """Run `operation` in one transaction from synchronous code, such as a Celery task."""
+
+    async def run_operation() -> None:
+        engine = create_database_engine(settings)
+        try:
+            async with AsyncSession(engine) as session, session.begin():
+                await operation(session)
+        finally:
+            await engine.dispose()
+
+    asyncio.run(run_operation())
