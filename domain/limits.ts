@@ -16,6 +16,8 @@ export const LIMITS = {
   tagCount: 30,
   tagLength: 50,
   photoCount: 10,
+  /** The longer side, in pixels, that a photo is resized to before it is stored. */
+  photoDimension: 1600,
   audioCount: 100,
   urlLength: 2000,
   displayNameLength: 40,

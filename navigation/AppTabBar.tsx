@@ -9,6 +9,7 @@ import { Platform, View } from "react-native"
 import { Icon, type IconName } from "@/components/Icon"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
+import { useHasUnreadMessages } from "@/hooks/groups/useHasUnreadMessages"
 import { createStyles } from "@/theme/createStyles"
 import { PAGE_MARGIN, radius, spacing } from "@/theme/metrics"
 
@@ -26,7 +27,7 @@ const TAB_ICONS = {
 export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles()
   const reportHeight = use(BottomTabBarHeightCallbackContext)
-  const hasUnreadGroups = false
+  const hasUnreadGroups = useHasUnreadMessages()
   const barStyle =
     Platform.OS === "android"
       ? [styles.docked, { paddingBottom: insets.bottom + spacing.xs }]

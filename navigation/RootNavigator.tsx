@@ -2,7 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import type { ReactElement } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 
+import { StoredRecipeRefresher } from "@/components/community/StoredRecipeRefresher"
 import { SyncBanner } from "@/components/sync/SyncBanner"
+import { useGroupEvents } from "@/hooks/groups/useGroupEvents"
+import { useInviteLinks } from "@/hooks/groups/useInviteLinks"
 import { useTheme } from "@/theme/ThemeProvider"
 
 import { navigationRef } from "./navigationRef"
@@ -40,6 +43,15 @@ export function RootNavigator(): ReactElement {
           {accountScreens}
         </Stack.Navigator>
       </SyncBanner>
+      <GroupListeners />
+      <StoredRecipeRefresher />
     </NavigationContainer>
   )
+}
+
+/** Rendered after the navigator, so that an invite link can navigate as soon as this mounts. */
+function GroupListeners(): null {
+  useGroupEvents()
+  useInviteLinks()
+  return null
 }

@@ -3,6 +3,7 @@ import type { Device } from "@/services/device/device"
 import { createFakeAlarm } from "./alarm"
 import { createFakeArchiveFiles } from "./archiveFiles"
 import { createFakeAudioPlayer } from "./audioPlayer"
+import { createFakeAuthSession } from "./authSession"
 import { createFakeCacheStorage } from "./cacheStorage"
 import { createFakeCamera } from "./camera"
 import { createFakeClipboard } from "./clipboard"
@@ -12,6 +13,7 @@ import { createFakeHaptics } from "./haptics"
 import { createFakeIds } from "./ids"
 import { createFakeImageEditor } from "./imageEditor"
 import { createFakeKeepAwake } from "./keepAwake"
+import { createFakeLinks } from "./links"
 import { createFakeMediaFiles } from "./mediaFiles"
 import { createFakeNetwork } from "./network"
 import { createFakeNotifications } from "./notifications"
@@ -33,6 +35,7 @@ export function createFakeDevice() {
     alarm: createFakeAlarm(),
     archiveFiles: createFakeArchiveFiles(),
     audioPlayer: createFakeAudioPlayer(),
+    authSession: createFakeAuthSession(),
     cacheStorage: createFakeCacheStorage(),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),
@@ -41,6 +44,7 @@ export function createFakeDevice() {
     ids: createFakeIds(),
     imageEditor: createFakeImageEditor(),
     keepAwake: createFakeKeepAwake(),
+    links: createFakeLinks(),
     mediaFiles: createFakeMediaFiles(network),
     network,
     notifications: createFakeNotifications(),

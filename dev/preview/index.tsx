@@ -20,7 +20,10 @@ import {
 } from "./storage/indexedDbStorage"
 import { localCacheStorage } from "./storage/localCacheStorage"
 
+const apiUrl = window.okawariApiUrl ?? "http://127.0.0.1:8000"
+
 const fakeDevice = createFakeDevice()
+fakeDevice.authSession.setLocalIdentity(apiUrl, "google.cook@example.com")
 
 const device: Device = {
   ...fakeDevice,
@@ -32,7 +35,7 @@ const device: Device = {
   secretStorage: createIndexedDbSecretStorage(),
 }
 
-const services = createServices({ device, apiUrl: window.okawariApiUrl ?? "http://127.0.0.1:8000" })
+const services = createServices({ device, apiUrl })
 window.okawari = { services, device: fakeDevice, navigation: navigationRef }
 
 function PreviewApp(): ReactElement {

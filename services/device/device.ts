@@ -3,6 +3,7 @@ import type { ComponentType } from "react"
 import type { Alarm } from "./alarm"
 import type { ArchiveFiles } from "./archiveFiles"
 import type { AudioPlayer } from "./audioPlayer"
+import type { AuthSession } from "./authSession"
 import type { CacheStorage } from "./cacheStorage"
 import type { Camera } from "./camera"
 import type { Clipboard } from "./clipboard"
@@ -12,6 +13,7 @@ import type { Haptics } from "./haptics"
 import type { Ids } from "./ids"
 import type { ImageEditor } from "./imageEditor"
 import type { KeepAwake } from "./keepAwake"
+import type { Links } from "./links"
 import type { MediaFiles } from "./mediaFiles"
 import type { Network } from "./network"
 import type { Notifications } from "./notifications"
@@ -31,6 +33,7 @@ export interface Device {
   alarm: Alarm
   archiveFiles: ArchiveFiles
   audioPlayer: AudioPlayer
+  authSession: AuthSession
   cacheStorage: CacheStorage
   camera: Camera
   clipboard: Clipboard
@@ -39,6 +42,7 @@ export interface Device {
   ids: Ids
   imageEditor: ImageEditor
   keepAwake: KeepAwake
+  links: Links
   mediaFiles: MediaFiles
   network: Network
   notifications: Notifications

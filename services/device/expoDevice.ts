@@ -1,6 +1,7 @@
 import { expoAlarm } from "./alarm"
 import { expoArchiveFiles } from "./archiveFiles"
 import { expoAudioPlayer } from "./audioPlayer"
+import { expoAuthSession } from "./authSession"
 import { createMmkvCacheStorage } from "./cacheStorage"
 import { expoCamera } from "./camera"
 import { expoClipboard } from "./clipboard"
@@ -11,6 +12,7 @@ import { expoHaptics } from "./haptics"
 import { expoIds } from "./ids"
 import { expoImageEditor } from "./imageEditor"
 import { expoKeepAwake } from "./keepAwake"
+import { expoLinks } from "./links"
 import { expoMediaFiles } from "./mediaFiles"
 import { expoNetwork } from "./network"
 import { createExpoNotifications } from "./notifications"
@@ -30,6 +32,7 @@ export function createExpoDevice(): Device {
     alarm: expoAlarm,
     archiveFiles: expoArchiveFiles,
     audioPlayer: expoAudioPlayer,
+    authSession: expoAuthSession,
     cacheStorage: createMmkvCacheStorage(),
     camera: expoCamera,
     clipboard: expoClipboard,
@@ -38,6 +41,7 @@ export function createExpoDevice(): Device {
     ids: expoIds,
     imageEditor: expoImageEditor,
     keepAwake: expoKeepAwake,
+    links: expoLinks,
     mediaFiles: expoMediaFiles,
     network: expoNetwork,
     notifications: createExpoNotifications(),
