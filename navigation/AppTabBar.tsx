@@ -6,6 +6,7 @@ import { type ReactElement, use } from "react"
 import { useTranslation } from "react-i18next"
 import { Platform, View } from "react-native"
 
+import { CookingBar } from "@/components/cooking/CookingBar"
 import { Icon, type IconName } from "@/components/Icon"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
@@ -44,6 +45,7 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
       pointerEvents="box-none"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <CookingBar />
       <View role="tablist" testID="tab-bar" style={[styles.bar, barStyle]}>
         {state.routes.map((route, index) => (
           <TabButton

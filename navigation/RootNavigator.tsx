@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 
 import { StoredRecipeRefresher } from "@/components/community/StoredRecipeRefresher"
+import { TimerAlarm } from "@/components/cooking/TimerAlarm"
 import { SyncBanner } from "@/components/sync/SyncBanner"
 import { useGroupEvents } from "@/hooks/groups/useGroupEvents"
 import { useInviteLinks } from "@/hooks/groups/useInviteLinks"
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactElement {
           {accountScreens}
         </Stack.Navigator>
       </SyncBanner>
+      <TimerAlarm />
       <GroupListeners />
       <StoredRecipeRefresher />
     </NavigationContainer>
