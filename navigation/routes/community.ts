@@ -1,7 +1,9 @@
 export type CommunityRoutes = {
   Arrangements: { recipeId: string }
+  ArrangementComparison: { recipeId: string; arrangementId: string }
   Report: { targetType: "recipe" | "meal" | "message" | "user"; targetId: string }
   BlockedUsers: undefined
-  ArchiveImport: undefined
+  /** Either screen accepts either kind of file. `isRestore` only changes the introduction. */
+  ArchiveImport: { isRestore?: boolean } | undefined
   Backup: undefined
 }

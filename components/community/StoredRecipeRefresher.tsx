@@ -1,0 +1,7 @@
+import { useStoredRecipeRefresh } from "@/hooks/queries/useStoredRecipes"
+
+/** A component of its own, so that a change to the records re-renders nothing else. */
+export function StoredRecipeRefresher(): null {
+  useStoredRecipeRefresh()
+  return null
+}
