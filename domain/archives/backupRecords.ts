@@ -55,7 +55,7 @@ const isBoolean = isOneOf(true, false)
 const isReference = isNullOr(matches(UUID))
 const isRealDate: Check = (value) => isValid(parseISO(String(value)))
 const isDate = isAllOf(matches(/^[1-9]\d{3}-\d\d-\d\d$/), isRealDate)
-const isTimestamp = isAllOf(matches(/^[1-9]\d{3}-.+T.+(?:Z|[+-]\d\d:\d\d)$/), isRealDate)
+const isTimestamp = isAllOf(matches(/^(?:19|[2-8]\d)\d\d-.+T.+(?:Z|[+-]\d\d:\d\d)$/), isRealDate)
 const isTitle = isText(LIMITS.titleLength)
 const isRequiredTitle = isAllOf(isTitle, matches(/\S/))
 const isNote = isText(LIMITS.noteLength)
@@ -112,7 +112,7 @@ const FIELD_CHECKS: Record<Collection, Checks> = {
     date: isDate,
     type: isOneOf("recipe", "text", "eatOut", "special"),
     recipeId: isReference,
-    text: isTitle,
+    text: isNote,
     servings: isNullOr(isServings),
   },
   shopping_items: {

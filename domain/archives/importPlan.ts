@@ -14,7 +14,10 @@ export interface PlannedRecord {
   collection: Collection
   /** What the preview and the result call the record. */
   name: string
-  fields: NewRecordFields<Collection> & { id?: string; createdAt?: string }
+  fields: { [C in Collection]: NewRecordFields<C> }[Collection] & {
+    id?: string
+    createdAt?: string
+  }
   media: PlannedMedia[]
 }
 

@@ -17,6 +17,7 @@ export const archives: Translation<"archives"> = {
     import: "ほかのアプリから取り込む",
     importHint: "Paprika、Mealie、Mela、Crouton など",
   },
+  itemCount: "{{itemCount, number}}",
   collections: {
     recipes: "レシピ",
     meal_records: "食事の記録",
@@ -30,7 +31,6 @@ export const archives: Translation<"archives"> = {
     reading: "ファイルを読み込んでいます",
     saving: "記録に追加しています",
     exporting: "バックアップを作成しています",
-    count: "{{completedCount, number}} / {{totalCount, number}}",
     hint: "終わるまでアプリを開いたままにしてください。",
     stop: "中止",
   },
@@ -42,7 +42,6 @@ export const archives: Translation<"archives"> = {
     restoreHeading: "これまでの記録を戻す",
     restoreMessage: "Okawari で作った ZIP ファイルを選んでください。今ある記録は上書きされません。",
     formats: "対応アプリ",
-    zipOrJson: ".zip / .json",
     choose: "ファイルを選ぶ",
     chooseAnother: "別のファイルを選ぶ",
     refused: "取り込めませんでした",
@@ -57,6 +56,8 @@ export const archives: Translation<"archives"> = {
     importRecipes_other: "{{count, number}}件を取り込む",
     restore: "復元する",
     toImport: "取り込むレシピ",
+    ingredientCount_other: "材料{{count}}点",
+    photoCount_other: "写真{{count}}枚",
     toSkip: "取り込まないもの（{{count, number}}件）",
   },
   result: {
