@@ -1,0 +1,41 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+
+import { Icon } from "@/components/Icon"
+import { Text } from "@/components/Text"
+import { type Duration, splitStep } from "@/domain/cooking/durations"
+
+interface StepTextProps {
+  step: string
+  onPressDuration(duration: Duration): void
+}
+
+export function StepText({ step, onPressDuration }: StepTextProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Text variant="step" maxFontSizeMultiplier={1.6}>
+      {splitStep(step).map(({ text, duration }) =>
+        duration ? (
+          // Screen readers reach nested text only when its role is "link".
+          <Text
+            key={duration.start}
+            variant="step"
+            color="accent"
+            role="link"
+            aria-label={t("cooking.timer.start", { duration: text })}
+            style={styles.duration}
+            onPress={() => onPressDuration(duration)}
+          >
+            <Icon name="timer-outline" size={28} color="accent" />
+            {`\u2060\u202f${text}`}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({ duration: { textDecorationLine: "underline" } })

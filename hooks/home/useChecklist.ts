@@ -1,0 +1,55 @@
+import { useEffect } from "react"
+
+import { useIsOwnRecord } from "@/hooks/useAccount"
+import { useRecords } from "@/hooks/useRecords"
+import { useRootNavigation } from "@/hooks/useRootNavigation"
+import { usePlanPreferences } from "@/stores/plan"
+
+export interface ChecklistTask {
+  key: "meal" | "recipe" | "plan"
+  isDone: boolean
+  open(): void
+}
+
+interface Checklist {
+  tasks: ChecklistTask[]
+  isVisible: boolean
+  /** Whether the journal has nothing in it yet. */
+  isFirstRun: boolean
+}
+
+export function hideChecklist(): void {
+  usePlanPreferences.setState({ isChecklistHidden: true })
+}
+
+export function useChecklist(): Checklist {
+  const navigation = useRootNavigation()
+  const isOwnRecord = useIsOwnRecord()
+  const isHidden = usePlanPreferences((state) => state.isChecklistHidden)
+  const tasks: ChecklistTask[] = [
+    {
+      key: "meal",
+      isDone: useRecords("meal_records").length > 0,
+      open: () => navigation.navigate("MealEditor"),
+    },
+    {
+      key: "recipe",
+      isDone: useRecords("recipes").some((recipe) => isOwnRecord(recipe)),
+      open: () => navigation.navigate("Tabs", { screen: "Recipes", params: { section: "mine" } }),
+    },
+    {
+      key: "plan",
+      isDone: useRecords("plan_entries").length > 0,
+      open: () => navigation.navigate("PlanEntryEditor"),
+    },
+  ]
+  const isComplete = tasks.every((task) => task.isDone)
+
+  // Deleting a record later must not bring the checklist back.
+  useEffect(() => {
+    if (isComplete) hideChecklist()
+  }, [isComplete])
+
+  const isVisible = !isHidden && !isComplete
+  return { tasks, isVisible, isFirstRun: isVisible && !tasks.some((task) => task.isDone) }
+}

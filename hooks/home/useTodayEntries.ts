@@ -1,0 +1,12 @@
+import { useMemo } from "react"
+
+import { listTodayEntries } from "@/domain/home/home"
+import type { PlanEntry } from "@/domain/records/types"
+import { useRecords } from "@/hooks/useRecords"
+import { useToday } from "@/hooks/useToday"
+
+export function useTodayEntries(): PlanEntry[] {
+  const entries = useRecords("plan_entries")
+  const today = useToday()
+  return useMemo(() => listTodayEntries(entries, today), [entries, today])
+}

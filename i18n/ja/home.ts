@@ -1,0 +1,57 @@
+import type { Translation } from "../translation"
+
+export const home: Translation<"home"> = {
+  greeting: { morning: "おはよう", afternoon: "こんにちは", evening: "こんばんは" },
+  openShopping: "買い物リスト",
+  openShoppingWithCount: "買い物リスト、残り{{count}}件",
+  openSettings: "設定",
+  logMeal: "ごはんを記録",
+  cantDecide: "迷ったら",
+  today: {
+    title: "今日の献立",
+    cook: "作る",
+    cookRecipe: "{{title}}を作る",
+    emptyTitle: "まだ決まっていません",
+    emptyMessage: "レシピを選んでも、メモだけでも。",
+    plan: "今日の献立を決める",
+  },
+  welcome: {
+    title: "Okawariへようこそ",
+    message: "作ったもの、食べたものの記録帳。登録なしで使えます。",
+  },
+  checklist: {
+    title: "はじめてみましょう",
+    progress: "{{total}}つのうち{{done}}つ完了",
+    hide: "非表示",
+    hideLabel: "チェックリストを非表示にする",
+    meal: { title: "最初のごはんを記録する", hint: "写真1枚、ひとことだけでも。" },
+    recipe: { title: "最初のレシピを保存する", hint: "写真やリンク、手入力から。" },
+    plan: { title: "献立を決める", hint: "材料はワンタップで買い物リストへ。" },
+  },
+  stale: {
+    title: "最近作っていない料理",
+    caption: "60日以上作っていないレシピです。",
+    lastCooked: "前回は{{ago}}",
+    emptyTitle: "ごぶさたの料理はありません",
+    emptyMessage: "60日以上作っていないレシピがここに表示されます。",
+  },
+  suggestions: {
+    caption: "タップすると今日の献立に追加されます。",
+    groupCaption: "タップすると「{{group}}」の今日の献立に追加されます。",
+    add: "{{title}}を今日の献立に追加。{{reason}}",
+    added: "{{title}}を今日の献立に追加しました",
+    shareRecipe: "レシピも共有",
+    viewRecipe: "{{title}}を見る",
+    planned: "今日の献立に追加済み",
+    remove: "{{title}}を今日の献立から外す",
+    reasons: {
+      group: "{{name}}さんが{{ago}}作りました",
+      cooked_other: "これまでに{{count}}回作りました",
+      untried: "まだ作ったことがありません",
+      eatenRecently: "この2日のうちに食べました",
+    },
+    emptyTitle: "おすすめはまだありません",
+    emptyMessage: "レシピが増えると、よく作る料理の中から提案します。",
+    addRecipe: "レシピを追加",
+  },
+}

@@ -1,0 +1,46 @@
+import type { Translation } from "../translation"
+
+export const shopping: Translation<"shopping"> = {
+  field: {
+    label: "買うものを追加",
+    placeholder: "買うものを追加（例：レモン 2個）",
+    submit: "リストに追加",
+  },
+  validation: {
+    tooManyLines: "一度に追加できるのは{{maxLineCount}}行までです。",
+    lineTooLong: "1件あたり{{maxNameLength}}文字以内で入力してください。",
+    quantityTooLarge: "数量が大きすぎます。",
+    nameRequired: "品名を入力してください。",
+    quantityInvalid: "2、1.5、1/2 のように入力してください。",
+  },
+  sections: { several: "複数のレシピで使うもの", other: "その他", checked: "かごに入れたもの" },
+  clear: "消去",
+  clearLabel: "チェック済みを消去",
+  cleared_other: "{{count}}件を消去しました",
+  removeRecipe: "{{title}}の材料をリストから削除",
+  removed: "{{name}}を削除しました",
+  editItem: "{{name}}を編集",
+  editTitle: "買うものを編集",
+  labels: { name: "品名", quantity: "数量", unit: "単位", note: "メモ" },
+  share: "リストを共有",
+  emptyTitle: "買うものはありません",
+  emptyMessage: "上の欄に入力するか、献立の材料をまとめて追加しましょう。",
+  added_other: "買い物リストに{{count}}件追加しました",
+  viewList: "リストを見る",
+  week: {
+    action: "1週間分を買う",
+    alreadyAdded: "この週の材料は追加済みです",
+    nothingPlanned: "この週の献立には、材料のあるレシピがありません",
+    unreadable: "{{titles}}は非公開か削除済みのため、追加できませんでした。",
+  },
+  fromRecipe: {
+    title: "買い物リストに追加",
+    hint: "家にあるものはチェックを外してください。",
+    list: "どのリストに入れる？",
+    selectAll: "すべて選択",
+    selectNone: "すべて解除",
+    submit_other: "{{count}}件を追加",
+    emptyTitle: "追加できる材料がありません",
+    emptyMessage: "材料が未入力か、レシピを表示できなくなっています。",
+  },
+}
