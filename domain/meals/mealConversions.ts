@@ -16,3 +16,9 @@ export function toPlanEntryFields(
   if (isRecipeReadable) return { date, type: "recipe", recipeId: meal.recipeId, text: meal.title }
   return { date, type: "text", text: meal.title }
 }
+
+/** The fields that "Had it again" opens the meal editor with. */
+export function toRepeatedMealFields(meal: MealRecord): Partial<RecordFields<"meal_records">> {
+  const { kind, title, recipeId, restaurantName } = meal
+  return { kind, title, recipeId, restaurantName }
+}

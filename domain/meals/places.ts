@@ -1,5 +1,5 @@
 import type { MealRecord } from "@/domain/records/types"
-import { normalizeName } from "@/domain/text/normalize"
+import { normalizeName, normalizeSearchText } from "@/domain/text/normalize"
 
 export interface Place {
   /** The normalized restaurant name. */
@@ -33,4 +33,18 @@ export function listPlaces(sortedMeals: readonly MealRecord[]): Place[] {
     wantRevisit: meals.some((meal) => meal.wantRevisit),
     photoUrl: meals.find((meal) => meal.photoUrls.length > 0)?.photoUrls[0],
   }))
+}
+
+export function searchPlaces(places: readonly Place[], query: string): Place[] {
+  const text = normalizeSearchText(query)
+  return places.filter((place) => normalizeSearchText(place.key).includes(text))
+}
+
+/** Setting the flag marks the latest meal. Clearing it unmarks every meal, since any one counts. */
+export function listRevisitEdits(
+  place: Place,
+  wantRevisit: boolean,
+): { id: string; changedFields: Pick<MealRecord, "wantRevisit"> }[] {
+  const meals = wantRevisit ? [place.meals[0]] : place.meals.filter((meal) => meal.wantRevisit)
+  return meals.map(({ id }) => ({ id, changedFields: { wantRevisit } }))
 }

@@ -46,8 +46,10 @@ const ingredientsByName = new Map(
   ),
 )
 
-export function getSeasonalIngredient(id: string): SeasonalIngredient | undefined {
-  return SEASONAL_INGREDIENTS.find((ingredient) => ingredient.id === id)
+export function getSeasonalIngredient(id: string): SeasonalIngredient {
+  const match = SEASONAL_INGREDIENTS.find((ingredient) => ingredient.id === id)
+  if (!match) throw new Error(`No seasonal ingredient has id=${id}`)
+  return match
 }
 
 /** Returns the entry for an ingredient name as a recipe writes it, such as "ripe tomatoes". */

@@ -2,7 +2,14 @@ import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import { buildRecord } from "@/tests/buildRecord"
 
 import { getDefaultRegion } from "./regions"
-import { getSeasonStatus, listInSeason, listMonthRanges, listRecipesUsing, MONTHS } from "./seasons"
+import {
+  getSeasonStatus,
+  listInSeason,
+  listMonthRanges,
+  listRecipesUsing,
+  MONTHS,
+  pickSeasonHighlights,
+} from "./seasons"
 
 test.each([
   [[4, 5], "inSeason"],
@@ -17,6 +24,11 @@ test("what is in season depends on the region", () => {
   const asparagus = expect.objectContaining({ id: "asparagus" })
   expect(listInSeason("northern", 5)).toContainEqual(asparagus)
   expect(listInSeason("southern", 5)).not.toContainEqual(asparagus)
+})
+
+test("the highlights start with one entry of each category", () => {
+  const categories = pickSeasonHighlights("japan", 10, 5).map(({ category }) => category)
+  expect(categories).toEqual(["vegetable", "fruit", "fish", "mushroom", "vegetable"])
 })
 
 test("a range of months continues across the new year", () => {

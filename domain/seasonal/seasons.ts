@@ -1,6 +1,11 @@
 import type { Recipe } from "@/domain/records/types"
 
-import { findSeasonalIngredient, SEASONAL_INGREDIENTS, type SeasonalIngredient } from "./catalog"
+import {
+  findSeasonalIngredient,
+  SEASONAL_CATEGORIES,
+  SEASONAL_INGREDIENTS,
+  type SeasonalIngredient,
+} from "./catalog"
 import type { SeasonRegion } from "./regions"
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const
@@ -23,6 +28,21 @@ export function listInSeason(region: SeasonRegion, month: number): SeasonalIngre
   return SEASONAL_INGREDIENTS.filter(({ seasonMonths }) =>
     seasonMonths[region].includes(month),
   ).sort((first, second) => first.seasonMonths[region].length - second.seasonMonths[region].length)
+}
+
+/** Returns `count` entries in season, taking each category in turn so that the choice is varied. */
+export function pickSeasonHighlights(
+  region: SeasonRegion,
+  month: number,
+  count: number,
+): SeasonalIngredient[] {
+  const inSeason = listInSeason(region, month)
+  const listsByCategory = SEASONAL_CATEGORIES.map((category) =>
+    inSeason.filter((ingredient) => ingredient.category === category),
+  )
+  return Array.from({ length: count })
+    .flatMap((_, rank) => listsByCategory.flatMap((list) => list[rank] ?? []))
+    .slice(0, count)
 }
 
 /** Joins consecutive months, across the new year too. A season of all 12 months has no range. */

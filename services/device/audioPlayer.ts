@@ -31,14 +31,16 @@ export const expoAudioPlayer: AudioPlayer = {
       else if (status.didJustFinish) onStatus({ ...progress, state: "finished" })
       else onStatus({ ...progress, state: status.playing ? "playing" : "paused" })
     })
+    let isReleased = false
     return {
       async play() {
         // Without this, the iOS ring switch mutes audio that the user asked to hear.
         await setAudioModeAsync({ playsInSilentMode: true })
-        player.play()
+        if (!isReleased) player.play()
       },
       pause: () => player.pause(),
       release() {
+        isReleased = true
         subscription.remove()
         player.pause()
         player.remove()

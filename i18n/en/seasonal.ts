@@ -1,0 +1,38 @@
+export const seasonal = {
+  title: "Seasonal ingredients",
+  inSeasonNow: "In season now",
+  inSeasonIn: "In season in {{month}}",
+  search: "Search an ingredient",
+
+  results: "Results",
+  filters: {
+    now: "In season",
+    vegetable: "Vegetables",
+    fruit: "Fruit",
+    fish: "Fish and seafood",
+    mushroom: "Mushrooms",
+  },
+  statuses: {
+    inSeason: "In season",
+    outOfSeason: "Out of season",
+    allYear: "All year",
+    noData: "No data",
+  },
+  monthRange: "{{start}} to {{end}}",
+  rangeSeparator: ", ",
+  everyMonth: "Grown all year round",
+  noRegionData: "No season on record for this region",
+  unknown: {
+    title: "No data for “{{name}}”",
+    message: "It isn’t in our list, so we can’t say whether it’s in season.",
+  },
+  region: "Season region",
+  regionLabel: "Season region: {{region}}",
+  regions: { northern: "US and Europe", japan: "Japan", southern: "Southern hemisphere" },
+  season: "Season",
+  preparation: "Preparing it",
+  storage: "Keeping it",
+  recipes: "In your recipes",
+  noRecipes: "None of your recipes uses it yet.",
+  showMore: "Show more",
+}
