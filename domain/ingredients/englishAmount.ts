@@ -14,6 +14,8 @@ export interface LeadingAmount {
   notes: string[]
   /** The text after the amount. */
   rest: string
+  /** Whether the amount names a can, a jar or other packaging. */
+  isPackaged: boolean
 }
 
 // prettier-ignore
@@ -37,7 +39,7 @@ const HALF = createPattern("(?:a |one[ -])?half(?: of)?(?: an?)? (?!(?:and|&) ha
 const ARTICLE = createPattern("an? (?!few|little|couple|bit|lot|la )")
 const VAGUE_COUNT = createPattern("(?:a )?(?:few|couple(?: of)?|little|bit of) |several |some ")
 const FIRST_NUMBER = createPattern(
-  String.raw`${CARDINAL}(?! ?%|[.,]?\d|-(?:spice|grain|bean|minute)|(?:st|nd|rd|th)\b)`,
+  String.raw`${CARDINAL}(?! ?%|[.,/]?\d|-(?:spice|grain|bean|minute|up)|(?:st|nd|rd|th)\b)`,
 )
 const AND_A_HALF = createPattern("and a half")
 const SECOND_NUMBER = createPattern(`(?:[-–—−~〜]|to |or ) ?(${CARDINAL})`)
@@ -91,13 +93,16 @@ function readQuantity(scanner: Scanner): Omit<Amount, "unit"> | null {
   return createRange(minimum * factor, second ? parseCardinal(second) * factor : null)
 }
 
-function readUnit(scanner: Scanner, hasQuantity: boolean): string {
+function readUnit(scanner: Scanner, isAfterName: boolean, hasQuantity = true): string {
   const [text, modifiers, spelling] = UNIT.exec(scanner.rest) ?? []
   if (text === undefined || spelling === undefined) return ""
   const after = scanner.rest.slice(text.length)
   // In "4 cloves", "rib eye" and "cloves, whole" the word is the ingredient or a part of its name.
   const isName = /^(?:$|,|(?:eyes?|roast|steaks?|and|or) )/i.test(after)
-  if (hasQuantity ? isName && !isMeasureUnit(spelling) : isName || spelling.length < 3) return ""
+  const isUnit = hasQuantity
+    ? isAfterName || !isName || isMeasureUnit(spelling)
+    : !isName && spelling.length > 2
+  if (!isUnit) return ""
   scanner.rest = after
   if (modifiers) scanner.notes.push(modifiers.trim())
   return spelling.replace(/\.$/, "")
@@ -114,7 +119,7 @@ function readRepeatedUnitRange(scanner: Scanner, amount: Amount): Amount {
 }
 
 /** Reads the amount that `line` starts with. `line` has no parentheses. */
-export function readLeadingAmount(line: string): LeadingAmount {
+export function readLeadingAmount(line: string, isAfterName = false): LeadingAmount {
   const scanner = new Scanner(line)
   scanner.readNote(PART_OF)
   scanner.readNote(QUALIFIER)
@@ -125,20 +130,25 @@ export function readLeadingAmount(line: string): LeadingAmount {
   scanner.read(TIMES)
   if (range) scanner.read(OF)
   if (range || hasArticle) scanner.readNote(ITEM_SIZE)
-  let amount: Amount = { ...NO_AMOUNT, ...range, unit: readUnit(scanner, range !== null) }
+  let amount: Amount = {
+    ...NO_AMOUNT,
+    ...range,
+    unit: readUnit(scanner, isAfterName, range !== null),
+  }
 
   if (hasArticle && findUnit(amount.unit)?.kind !== "approximate")
     amount.quantity = isDozen ? 12 : 1
   if (amount.quantity === null && amount.unit === "" && !isVague) {
-    return { amount: NO_AMOUNT, notes: [], rest: line }
+    return { amount: NO_AMOUNT, notes: [], rest: line, isPackaged: false }
   }
+  let isPackaged = false
   if (amount.unit !== "") {
     amount = readRepeatedUnitRange(scanner, amount)
     while (scanner.readNote(EQUIVALENT) || scanner.readNote(ADJUSTMENT));
-    scanner.readNote(PACKAGING)
+    isPackaged = scanner.readNote(PACKAGING) || findUnit(amount.unit)?.kind === "container"
   }
   scanner.read(OF)
-  return { amount, notes: scanner.notes, rest: scanner.rest }
+  return { amount, notes: scanner.notes, rest: scanner.rest, isPackaged }
 }
 
 const TRAILING_AMOUNT = new RegExp(
@@ -151,7 +161,7 @@ export function readTrailingAmount(line: string): (LeadingAmount & { name: strin
   const separator = TRAILING_AMOUNT.exec(line)
   if (!separator || separator.index === 0) return null
   const name = line.slice(0, separator.index)
-  const leadingAmount = readLeadingAmount(line.slice(separator.index + separator[0].length))
+  const leadingAmount = readLeadingAmount(line.slice(separator.index + separator[0].length), true)
   const isRemark = /,| (?:or|in|into|to|for|of|with|plus|yield|about)$/i.test(name)
   return leadingAmount.amount.quantity === null || isRemark ? null : { ...leadingAmount, name }
 }

@@ -1,8 +1,7 @@
-import { readLeadingAmount, readTrailingAmount } from "./englishAmount"
+import { type LeadingAmount, readLeadingAmount, readTrailingAmount } from "./englishAmount"
 import { splitEnglishName } from "./englishName"
 import { extractParentheses } from "./parentheses"
 import type { Amount } from "./quantity"
-import { findUnit } from "./units"
 
 export interface ParsedLine {
   name: string
@@ -14,28 +13,36 @@ export interface ParsedLine {
 const NAME_WITH_UNIT =
   /^(.*garlic) (cloves?|bulbs?|heads?)$|^(.*celery) (ribs?|sticks?)$|^(.+) (sprigs?|stalks?|bulbs?|slices?|rashers?|spears?|wedges?)$/i
 
-function parseDescription(description: string, amount: Amount): ParsedLine {
-  const isPackaged = findUnit(amount.unit)?.kind === "container"
-  const { text, notes } = splitEnglishName(description, isPackaged)
+function parseDescription(
+  description: string,
+  { amount, notes, isPackaged }: LeadingAmount,
+  remarks: string[],
+): ParsedLine {
+  const { text, notes: nameNotes } = splitEnglishName(description, isPackaged)
   const match = amount.unit === "" ? NAME_WITH_UNIT.exec(text) : null
   const [name = text, unit = amount.unit] = match?.slice(1).filter(Boolean) ?? []
-  return { name, amount: { ...amount, unit }, notes }
+  return { name, amount: { ...amount, unit }, notes: [...notes, ...nameNotes, ...remarks] }
 }
 
 /** Parses a line in English, or in any other language that separates words with spaces. */
 export function parseEnglishLine(line: string): ParsedLine {
   const { text, notes: parenthesized } = extractParentheses(line.replace(/\(e?s\)/g, ""))
   const leading = readLeadingAmount(text)
-  const trailing = leading.amount.quantity === null ? readTrailingAmount(leading.rest) : null
-  if (trailing && leading.amount.unit === "") {
-    const { name, amount, notes } = parseDescription(trailing.name, trailing.amount)
-    const remark = trailing.rest.replace(/^, ?/, "")
-    return {
-      name,
-      amount,
-      notes: [...leading.notes, ...notes, ...trailing.notes, remark, ...parenthesized],
-    }
+  if (leading.rest !== text) return parseDescription(leading.rest, leading, parenthesized)
+
+  const trailing = readTrailingAmount(text)
+  if (trailing) {
+    return parseDescription(trailing.name, trailing, [
+      trailing.rest.replace(/^, ?/, ""),
+      ...parenthesized,
+    ])
   }
-  const { name, amount, notes } = parseDescription(leading.rest, leading.amount)
-  return { name, amount, notes: [...leading.notes, ...notes, ...parenthesized] }
+
+  // In "flour (200 g)" the only amount is in parentheses.
+  const enclosed = readLeadingAmount(parenthesized[0] ?? "", true)
+  const isAmount =
+    enclosed.amount.quantity !== null && enclosed.rest === "" && enclosed.notes.length === 0
+  return isAmount
+    ? parseDescription(text, enclosed, parenthesized.slice(1))
+    : parseDescription(text, leading, parenthesized)
 }

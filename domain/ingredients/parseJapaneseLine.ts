@@ -21,18 +21,18 @@ const COUNTER = `(?:${[
   "人前|人分|皿分|さく|個|コ|こ|ケ|ヶ|つ|本|枚|片|切|丁|束|把|わ|株|房|玉|袋|缶|箱|瓶|合|升|杯|膳",
   "尾|匹|羽|粒|滴|節|柵|腹|枝|茎|葉|斤|皿|食|包|串|塊|巻|連",
 ].join("|")})`
-const SUFFIX = "(?:分|程度|程|ほど|くらい|ぐらい|位|前後|以上|弱|強|ずつ|づつ|~|〜)"
+const SUFFIX = "(?:程度|程|ほど|くらい|ぐらい|位|前後|以上|弱|強|ずつ|づつ|~|〜)"
 const HEAP = "(?:山盛り?|すりきり|すり切り)"
 const QUALIFIER = `(?:各|約|およそ|計|合計|合わせて|正味|${HEAP}|(?<=[ :…])(?:大|中|小)(?:きめ|さめ|サイズ)?)`
-const BOUNDARY = "(?=$|[ 、,。/+=→]|の|または|or)"
+const BOUNDARY = "(?=$|[ 、,。/+=→]|の|と|または|or)"
 
-const SPOON_AMOUNT = `(?<unit>${SPOON}|(?<=^|[ :…・.]|各)[大小]) ?(?<heap>${HEAP})?(?<first>${CARDINAL})(?:杯?${RANGE_SEPARATOR}${SPOON}?(?<second>${CARDINAL}))?杯?`
+const SPOON_AMOUNT = `(?<unit>${SPOON}|(?<!さじ)[大小]) ?(?<heap>${HEAP})?(?<first>${CARDINAL})(?:杯?${RANGE_SEPARATOR}${SPOON}?(?<second>${CARDINAL}))?杯?`
 const COUNTED_AMOUNT = `(?<first>${CARDINAL})(?:(?: ?${COUNTER})?${RANGE_SEPARATOR}(?<second>${CARDINAL}))? ?(?<unit>${COUNTER})`
 const BARE_AMOUNT = `(?<first>${NUMBER}|半分)(?:${RANGE_SEPARATOR}(?<second>${NUMBER}))?(?<unit>(?<=\\d)[\\p{L}]{1,2}?(?<!切|用|等|倍))??`
 
 function createAmountPattern(amount: string, boundary: string): RegExp {
   return new RegExp(
-    `(?<qualifier>(?:${QUALIFIER} ?){0,2}?)(?<![\\d./])${amount}(?<half>半)?(?<suffix>${SUFFIX}{0,2})${boundary}`,
+    `(?<qualifier>(?:${QUALIFIER} ?){0,2}?)(?<![\\d./])${amount}(?<half>半)?分?(?<suffix>${SUFFIX}{0,2})${boundary}`,
     "iu",
   )
 }

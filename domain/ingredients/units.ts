@@ -34,7 +34,7 @@ const ENGLISH_UNITS: Record<UnitKind, string[]> = {
     "bunch/bunches", "loaf/loaves", "leaf/leaves", "sheet", "strip", "rasher", "square", "cube",
     "spear", "stem", "wedge", "block", "bar", "ball", "scoop", "shot", "jigger", "glass/glasses",
     "mug", "part", "link", "chunk", "bundle", "slab", "rack", "batch/batches", "recipe", "portion",
-    "serving", "ladle", "spoonful", "inch/inches", "centimetre,cm", "length", "roll",
+    "serving", "ladle", "spoonful", "inch/inches", "centimetre,cm", "length", "roll", "each/each",
   ],
   approximate: [
     "pinch/pinches", "dash/dashes", "handful", "splash/splashes", "drop", "knob", "shake",

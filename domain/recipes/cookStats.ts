@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@/domain/dates/calendarDate"
 import type { MealRecord } from "@/domain/records/types"
 
-export type RecipeLabel = "none" | "tried" | "repertoire" | "staple"
+export type CookedLabel = "tried" | "repertoire" | "staple"
+export type RecipeLabel = "none" | CookedLabel
 
 export interface CookStats {
   cookCount: number
@@ -18,6 +19,12 @@ export function getRecipeLabel(cookCount: number): RecipeLabel {
   if (cookCount >= 10) return "staple"
   if (cookCount >= 3) return "repertoire"
   return cookCount >= 1 ? "tried" : "none"
+}
+
+/** Returns the label that a recipe earns on reaching `cookCount`, or null when it keeps its label. */
+export function findNewLabel(cookCount: number): CookedLabel | null {
+  const label = getRecipeLabel(cookCount)
+  return label === "none" || label === getRecipeLabel(cookCount - 1) ? null : label
 }
 
 /** Derives the statistics from the viewer's own meal records. Meals eaten out do not count. */

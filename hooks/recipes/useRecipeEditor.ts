@@ -1,0 +1,129 @@
+import { yupResolver } from "@hookform/resolvers/yup"
+import { useEffect, useMemo, useRef, useState } from "react"
+import { useForm, type UseFormReturn } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import {
+  createEditorSession,
+  type EditorSession,
+  isPublishing,
+  type RecipeEditorInput,
+} from "@/domain/recipes/editorSession"
+import {
+  convertFormValuesToFields,
+  createRecipeFormValues,
+  findRecipeEdit,
+  type RecipeFormValues,
+} from "@/domain/recipes/recipeFormValues"
+import { useRootNavigation } from "@/hooks/useRootNavigation"
+import { useServices } from "@/hooks/useServices"
+import type { Records } from "@/services/sync/Records"
+import { findAutosave, removeAutosave, writeAutosave } from "@/stores/recipeAutosaveStore"
+import { showToast } from "@/stores/toast"
+import { createRecipeFormSchema } from "@/validators/recipeForm"
+
+export interface RecipeEditor {
+  form: UseFormReturn<RecipeFormValues>
+  session: EditorSession
+  /** Whether the form started from an autosave. */
+  isRestored: boolean
+  discardAutosave(): void
+  saveRecipe(): void
+}
+
+/** Returns the id of the saved recipe. */
+function writeRecipe(
+  records: Records,
+  { input, openedFields }: EditorSession,
+  values: RecipeFormValues,
+): string {
+  // The recording exists to check the draft against, and is deleted with the draft's status.
+  const finishedFields = openedFields.isDraft ? { isDraft: false, audioUrls: [] } : {}
+  const recipe = input.recipeId ? records.get("recipes", input.recipeId) : undefined
+  // A recipe that another device deleted during editing is saved as a new one.
+  if (!recipe) {
+    return records.create("recipes", {
+      ...openedFields,
+      ...convertFormValuesToFields(values),
+      ...finishedFields,
+    }).id
+  }
+  const { changedFields, baseFields } = findRecipeEdit(openedFields, values)
+  records.update("recipes", recipe.id, { ...changedFields, ...finishedFields }, baseFields)
+  return recipe.id
+}
+
+function hasChanges({ input, openedFields }: EditorSession, values: RecipeFormValues): boolean {
+  return (
+    JSON.stringify(values) !==
+    JSON.stringify(createRecipeFormValues(openedFields, input.doubtfulLines))
+  )
+}
+
+/** `confirmPublishing` resolves to whether the user has accepted the community rules. */
+export function useRecipeEditor(
+  input: RecipeEditorInput,
+  confirmPublishing: () => Promise<boolean>,
+): RecipeEditor {
+  const { t } = useTranslation()
+  const { records } = useServices()
+  const navigation = useRootNavigation()
+  const createSession = (): EditorSession =>
+    createEditorSession(input, input.recipeId ? records.get("recipes", input.recipeId) : undefined)
+
+  const [isRestored, setIsRestored] = useState(() => findAutosave(input) !== undefined)
+  const [session, setSession] = useState(() => findAutosave(input) ?? createSession())
+  const resolver = useMemo(() => yupResolver(createRecipeFormSchema(t)), [t])
+  const form = useForm<RecipeFormValues>({ defaultValues: session.values, resolver })
+  const isSaved = useRef(false)
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (isSaved.current) return
+          // The form mutates `values` in place, so the store keeps a copy.
+          if (hasChanges(session, values))
+            writeAutosave({ ...session, values: structuredClone(values) })
+          else removeAutosave(session.input)
+        },
+      }),
+    [form, session],
+  )
+
+  function discardAutosave(): void {
+    const freshSession = createSession()
+    form.reset(freshSession.values)
+    removeAutosave(input)
+    setSession(freshSession)
+    setIsRestored(false)
+  }
+
+  async function submitValues(values: RecipeFormValues): Promise<void> {
+    const isFirstPublication = isPublishing(session, values.visibility)
+    if (isFirstPublication && !(await confirmPublishing())) return
+    if (isSaved.current) return
+    isSaved.current = true
+    const recipeId = writeRecipe(records, session, values)
+    // The autosave is the only durable copy until the record reaches storage.
+    const autosave = findAutosave(input)
+    void records.flush().then(() => findAutosave(input) === autosave && removeAutosave(input))
+
+    const previousRoute = navigation.getState().routes.at(-2)
+    const isOpenedFromDetail = previousRoute?.name === "RecipeDetail" && recipeId === input.recipeId
+    if (isOpenedFromDetail) navigation.goBack()
+    else navigation.replace("RecipeDetail", { recipeId })
+    showToast({
+      message: t(isFirstPublication ? "recipes.editor.published" : "recipes.editor.saved"),
+    })
+  }
+
+  return {
+    form,
+    session,
+    isRestored,
+    discardAutosave,
+    saveRecipe: () => void form.handleSubmit(submitValues)(),
+  }
+}
