@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from okawari.google_sign_in.transport import CachingTransport, CertificateTransport
 from okawari.imports.extractor import PhotoExtractor, WorkerPhotoExtractor
 from okawari.media.storage import MediaStorage, create_media_storage
 from okawari.settings import Settings
@@ -12,6 +13,7 @@ class Adapters:
 
     media_storage: MediaStorage
     task_queue: TaskQueue
+    google_transport: CertificateTransport
     photo_extractor: PhotoExtractor
 
 
@@ -20,5 +22,6 @@ def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         media_storage=create_media_storage(settings),
         task_queue=task_queue,
+        google_transport=CachingTransport(),
         photo_extractor=WorkerPhotoExtractor(settings, task_queue),
     )

@@ -21,6 +21,7 @@ from okawari.dish_requests.router import router as dish_requests_router
 from okawari.error_handlers import register_error_handlers
 from okawari.errors import ErrorResponse
 from okawari.feed.router import router as feed_router
+from okawari.google_sign_in.router import router as google_sign_in_router
 from okawari.groups.router import router as groups_router
 from okawari.health.router import router as health_router
 from okawari.imports.router import router as imports_router
@@ -34,6 +35,7 @@ from okawari.sync.router import router as sync_router
 ROUTERS = (
     health_router,
     auth_router,
+    google_sign_in_router,
     account_router,
     sync_router,
     media_router,

@@ -45,12 +45,13 @@ class Settings(DatabaseSettings):
     s3_bucket: str | None = None
     s3_endpoint_url: str | None = None
 
-    google_client_ids: CommaSeparatedList = []
+    google_ios_client_id: str | None = None
+    google_android_client_id: str | None = None
 
     contact_email: str | None = None
     privacy_policy_url: str | None = None
 
-    @field_validator("trusted_proxies", "google_client_ids", mode="before")
+    @field_validator("trusted_proxies", mode="before")
     @classmethod
     def split_comma_separated_list(cls, value: str | list[str]) -> list[str]:
         if isinstance(value, str):
