@@ -156,6 +156,14 @@ export const ILLUSTRATION_SHAPES = {
     { path: "M48 72h104v48q0 10-10 10H58q-10 0-10-10Z", fill: "rose" },
     { path: createBoxPath(82, 90, 36, 18, 5), fill: "paper" },
   ],
+  webPage: [
+    { path: createBoxPath(42, 28, 116, 102, 12), fill: "paper" },
+    { path: "M42 52V40q0-12 12-12h92q12 0 12 12v12Z", fill: "rose" },
+    { path: "M56 40h1M66 40h1M80 40h62", stroke: "paper" },
+    { path: "M62 88c0-17 40-17 40 0Z", fill: "paper" },
+    { path: "M56 88h52c0 12-6 19-16 22v5H72v-5c-10-3-16-10-16-22Z", fill: "gold" },
+    { path: "M120 76h24M120 92h24M120 108h14", stroke: "rose" },
+  ],
   cloud: [
     { path: "M66 112c-32 0-34-42-4-46 4-40 60-44 70-8 38-2 40 54 4 54Z", fill: "paper" },
     { path: "M82 84q5 6 10 0M108 84q5 6 10 0" },

@@ -1,5 +1,4 @@
 /** The browser preview: the real app on fake device adapters. */
-import "./preview.css"
 import "./previewGlobals"
 
 import { registerRootComponent } from "expo"
@@ -13,6 +12,7 @@ import type { Device } from "@/services/device/device"
 import { expoImageEditor } from "@/services/device/imageEditor"
 
 import { browserNetwork } from "./browserNetwork"
+import { addPreviewStyles } from "./previewStyles"
 import { createIndexedDbMediaFiles } from "./storage/indexedDbMediaFiles"
 import {
   createIndexedDbRecordStorage,
@@ -42,4 +42,5 @@ function PreviewApp(): ReactElement {
   return <AppRoot services={services} />
 }
 
+addPreviewStyles()
 registerRootComponent(PreviewApp)
