@@ -21,13 +21,18 @@ export function TabHeader({ title, caption, actions, children }: TabHeaderProps)
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          {!!caption && <Text variant="caption">{caption}</Text>}
+          {!!caption && (
+            <View style={styles.captionRow}>
+              <Text variant="caption">{caption}</Text>
+              <OfflineBadge />
+            </View>
+          )}
           <Text variant="title" role="heading">
             {title}
           </Text>
         </View>
         <View style={styles.actions}>
-          <OfflineBadge />
+          {!caption && <OfflineBadge />}
           {actions}
         </View>
       </View>
@@ -44,6 +49,13 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.sm,
     minHeight: 44,
+  },
+  captionRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    minHeight: 24,
   },
   titles: { flexShrink: 1 },
   actions: {

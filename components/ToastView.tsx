@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { View } from "react-native"
 import Animated, { FadeInDown } from "react-native-reanimated"
 
 import { dismissToast, useToastStore } from "@/stores/toast"
@@ -22,21 +23,25 @@ export function ToastView(): ReactElement | null {
       <Text variant="label" color="background" style={styles.message}>
         {toast.message}
       </Text>
-      {toast.actions?.map(({ label, onPress }) => (
-        <Touchable
-          key={label}
-          label={label}
-          style={styles.action}
-          onPress={() => {
-            dismissToast()
-            onPress()
-          }}
-        >
-          <Text variant="label" style={styles.actionLabel}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+      {toast.actions && (
+        <View style={styles.actions}>
+          {toast.actions.map(({ label, onPress }) => (
+            <Touchable
+              key={label}
+              label={label}
+              style={styles.action}
+              onPress={() => {
+                dismissToast()
+                onPress()
+              }}
+            >
+              <Text variant="label" style={styles.actionLabel}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
     </Animated.View>
   )
 }
@@ -54,6 +59,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.text,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.md },
+  actions: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, columnGap: spacing.lg },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
