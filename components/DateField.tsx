@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { addCalendarDays, type CalendarDate } from "@/domain/dates/calendarDate"
+import { addCalendarDays, type CalendarDate, countDaysBetween } from "@/domain/dates/calendarDate"
 import { useDateFormat } from "@/hooks/useDateFormat"
 import { useDevice } from "@/hooks/useDevice"
 import { useToday } from "@/hooks/useToday"
@@ -29,7 +29,7 @@ export function DateField({
   const { t } = useTranslation()
   const { DatePicker } = useDevice()
   const { colors } = useTheme()
-  const { formatDay } = useDateFormat()
+  const { formatDate, formatDay } = useDateFormat()
   const language = useLanguage()
   const today = useToday()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -47,7 +47,11 @@ export function DateField({
         {shortcutDates.map((date) => (
           <Chip
             key={date}
-            label={formatDay(date)}
+            label={
+              Math.abs(countDaysBetween(today, date)) > 1
+                ? formatDate(date, "weekdayDay")
+                : formatDay(date)
+            }
             isSelected={date === value}
             onPress={() => selectShortcut(date)}
           />

@@ -19,7 +19,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, caption, actions, children }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, !!caption && styles.singleRow]}>
         <View style={styles.titles}>
           {!!caption && (
             <View style={styles.captionRow}>
@@ -27,11 +27,11 @@ export function TabHeader({ title, caption, actions, children }: TabHeaderProps)
               <OfflineBadge />
             </View>
           )}
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" style={!!caption && styles.captionedTitle}>
             {title}
           </Text>
         </View>
-        <View style={styles.actions}>
+        <View style={[styles.actions, !!caption && styles.fixedActions]}>
           {!caption && <OfflineBadge />}
           {actions}
         </View>
@@ -57,6 +57,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: 24,
   },
+  singleRow: { flexWrap: "nowrap" },
+  captionedTitle: { fontSize: 29, lineHeight: 36 },
+  fixedActions: { flexShrink: 0 },
   titles: { flexShrink: 1 },
   actions: {
     flexDirection: "row",
