@@ -1,7 +1,8 @@
 import { useMemo } from "react"
 import { useStore } from "zustand"
 
-import type { MediaSize, MediaSource } from "@/services/media/Media"
+import type { MediaSource } from "@/services/media/Media"
+import type { MediaSize } from "@/services/media/mediaTypes"
 
 import { useServices } from "./useServices"
 

@@ -7,7 +7,9 @@ import { AccountService } from "./account/AccountService"
 import { Connection } from "./api/Connection"
 import { createApi, type Api } from "./api/createApi"
 import type { Device } from "./device/device"
+import { createUsageCheck } from "./media/createUsageCheck"
 import { Media } from "./media/Media"
+import { MediaServer } from "./media/MediaServer"
 import { createQueryClient } from "./query/createQueryClient"
 import { QueryCacheStorage } from "./query/QueryCacheStorage"
 import { Realtime } from "./realtime/Realtime"
@@ -40,6 +42,7 @@ export interface Services<FullDevice extends ServiceDevice = Device> {
   start(): Promise<void>
   /** Syncs, and refetches the queries in use. Call it when the app comes to the foreground. */
   refresh(): void
+  /** Ends every request and timer. `start` resumes them, without loading the data again. */
   stop(): void
 }
 
@@ -58,11 +61,25 @@ export function createServices<FullDevice extends ServiceDevice>({
   const api = createApi(apiUrl, network, connection)
   const queryClient = createQueryClient()
   const queryCache = new QueryCacheStorage(queryClient, device.cacheStorage)
-  const media = new Media({ apiUrl, connection, database, ids, mediaFiles, network, queue })
+  const server = new MediaServer({ apiUrl, connection, mediaFiles, network })
+  const media = new Media({ connection, database, ids, mediaFiles, queue, server })
   const dependencies = { accountStore, api, database, ids, media, queue }
   const sync = new Sync(dependencies)
   const account: AccountService = new AccountService({ ...dependencies, device, queryCache })
+  let isStarted = false
+  let loading: Promise<void> | undefined
   let stopSyncTriggers: (() => void) | undefined
+
+  async function loadLocalData(): Promise<void> {
+    hydratePersistedStores(device.cacheStorage)
+    const values = await loadStorage(device.recordStorage, queue)
+    await mediaFiles.open()
+    database.load(values)
+    media.load(values)
+    await account.load(values)
+    // A file that cannot be deleted now is tried again at the next start.
+    media.removeUnusedFiles(createUsageCheck(database, device.cacheStorage)).catch(() => {})
+  }
 
   const services: Services<FullDevice> = {
     device,
@@ -77,20 +94,21 @@ export function createServices<FullDevice extends ServiceDevice>({
     storageQueue: queue,
     sync,
     async start() {
-      hydratePersistedStores(device.cacheStorage)
-      const values = await loadStorage(device.recordStorage, queue)
-      await mediaFiles.open()
-      database.load(values)
-      media.load(values)
-      await account.load(values)
-      stopSyncTriggers = startSyncTriggers(services)
+      isStarted = true
+      queue.resume()
+      loading ??= loadLocalData().catch((error: unknown) => {
+        loading = undefined
+        throw error
+      })
+      await loading
+      if (isStarted) stopSyncTriggers ??= startSyncTriggers(services)
     },
     refresh: () => refreshServerData(services),
     stop() {
+      isStarted = false
       stopSyncTriggers?.()
-      sync.stop()
-      queue.stop()
-      queryCache.close()
+      stopSyncTriggers = undefined
+      queue.pause()
     },
   }
   return services

@@ -11,6 +11,14 @@ export const TEST_ACCOUNT: Account = {
 
 export const TEST_API_URL = "https://api.okawari.test"
 
+const DEFAULT_RESPONSES = {
+  "GET /account": { ...TEST_ACCOUNT, rulesAcceptedAt: "2027-01-01T00:00:00.000Z" },
+  "GET /blocks": [],
+  "GET /groups": [],
+  "GET /support-links": { contactEmail: null, privacyPolicyUrl: null },
+  "POST /recipes/lookup": [],
+}
+
 export type TestServer = FakeNetwork & { sync: FakeSyncServer }
 
 /** Returns services, not yet started, whose server is in memory and accepts every change. */
@@ -18,7 +26,9 @@ export function createTestServices<TestDevice extends ServiceDevice & { network:
   device: TestDevice,
 ): { services: Services<TestDevice>; server: TestServer } {
   const sync = attachFakeSyncServer(device.network, TEST_ACCOUNT)
-  device.network.setHandler("GET /groups", () => [])
+  for (const [route, body] of Object.entries(DEFAULT_RESPONSES)) {
+    device.network.setHandler(route, () => body)
+  }
   const services = createServices({ device, apiUrl: TEST_API_URL })
   return { services, server: { ...device.network, sync } }
 }

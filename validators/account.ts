@@ -3,7 +3,8 @@ import { object, type ObjectSchema, string } from "yup"
 
 import { isPlausibleEmail, normalizeEmail } from "@/domain/account/signInInput"
 import { LIMITS } from "@/domain/limits"
-import { countCodePoints } from "@/domain/text/codePoints"
+
+import { createTextSchema } from "./text"
 
 export function createEmailSchema(t: TFunction): ObjectSchema<{ email: string }> {
   return object({
@@ -15,11 +16,6 @@ export function createEmailSchema(t: TFunction): ObjectSchema<{ email: string }>
 }
 
 export function createDisplayNameSchema(t: TFunction): ObjectSchema<{ displayName: string }> {
-  const max = LIMITS.displayNameLength
-  return object({
-    displayName: string()
-      .trim()
-      .required(t("account.displayName.required"))
-      .test("length", t("common.tooLong", { max }), (name) => countCodePoints(name) <= max),
-  })
+  const nameSchema = createTextSchema(LIMITS.displayNameLength, t)
+  return object({ displayName: nameSchema.required(t("account.displayName.required")) })
 }

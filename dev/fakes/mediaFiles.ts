@@ -41,6 +41,7 @@ export function createFakeMediaFiles(network: Pick<Network, "fetch">): FakeMedia
       const response = await network.fetch(request, signal)
       return { status: response.status, body: await response.text() }
     },
+    remove: async (fileName) => void files.delete(fileName),
     removeAll: async () => files.clear(),
   }
   return mediaFiles

@@ -1,6 +1,6 @@
 import { applyChange } from "@/domain/sync/changes"
 import type { JsonObject } from "@/domain/sync/json"
-import type { PushedChange, PushResult } from "@/services/sync/protocol"
+import type { PushedChange } from "@/services/sync/protocol"
 import type { Account } from "@/stores/accountStore"
 
 import type { FakeNetwork, FakeRequest } from "./network"
@@ -13,7 +13,7 @@ export interface FakeSyncServer {
   rejection: { code: string; message: string } | null
 }
 
-/** Serves the sync, media and account routes of one account, for tests that need no real server. */
+/** Serves the sync and media routes of one account, for tests that need no real server. */
 export function attachFakeSyncServer(network: FakeNetwork, account: Account): FakeSyncServer {
   const entries: { collection: string; recordId: string; record: JsonObject | null }[] = []
   const server: FakeSyncServer = {
@@ -39,7 +39,7 @@ export function attachFakeSyncServer(network: FakeNetwork, account: Account): Fa
     return { changeId, status: "applied" as const, record }
   }
 
-  function handlePush({ body }: FakeRequest): { results: PushResult[] } {
+  function handlePush({ body }: FakeRequest): { results: object[] } {
     return { results: (body.changes as PushedChange[]).map(applyPushedChange) }
   }
 
@@ -51,7 +51,6 @@ export function attachFakeSyncServer(network: FakeNetwork, account: Account): Fa
     hasMore: false,
   }))
   network.setHandler("PUT /media/{id}", ({ route }) => ({ url: route.slice("PUT ".length) }))
-  network.setHandler("GET /account", () => account)
   network.setHandler("GET /health", () => ({}))
   return server
 }

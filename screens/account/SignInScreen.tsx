@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { CodeStep } from "@/components/account/CodeStep"
 import { DisplayNameStep } from "@/components/account/DisplayNameStep"
 import { EmailStep } from "@/components/account/EmailStep"
+import { GoogleSignInButton } from "@/components/account/GoogleSignInButton"
 import { MigrationStep } from "@/components/account/MigrationStep"
 import { SwitchAccountStep } from "@/components/account/SwitchAccountStep"
 import { useSignInFlow } from "@/hooks/account/useSignInFlow"
@@ -21,7 +22,11 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">): ReactE
 
   switch (step.name) {
     case "email":
-      return <EmailStep initialEmail={step.email} onCodeSent={showCodeStep} />
+      return (
+        <EmailStep initialEmail={step.email} onCodeSent={showCodeStep}>
+          <GoogleSignInButton onSession={acceptSession} />
+        </EmailStep>
+      )
     case "code":
       return (
         <CodeStep

@@ -21,6 +21,8 @@ export interface MediaFiles {
   getUri(fileName: string): string
   /** Sends a multipart PUT with the field `file`. Resolves for every HTTP status. */
   upload(fileName: string, options: UploadOptions): Promise<{ status: number; body: string }>
+  /** Does nothing when the file is absent. */
+  remove(fileName: string): Promise<void>
   /** Deletes every file, and the cache of downloaded photos. */
   removeAll(): Promise<void>
 }
@@ -43,6 +45,10 @@ export const expoMediaFiles: MediaFiles = {
       uploadType: UploadType.MULTIPART,
       fieldName: "file",
     }),
+  async remove(fileName) {
+    const file = getFile(fileName)
+    if (file.exists) file.delete()
+  },
   async removeAll() {
     getDirectory().delete()
     getDirectory().create()

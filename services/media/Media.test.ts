@@ -104,3 +104,36 @@ test("the bytes of another device's photo are downloaded", async () => {
   server.setHandler("GET /media/{id}", () => new Response(new Uint8Array([255, 216])))
   expect([...(await media.readBytes("/media/abc"))]).toEqual([255, 216])
 })
+
+describe("a file at a start 31 days later", () => {
+  async function countFilesAfterRestart(
+    app: Awaited<ReturnType<typeof startWithPhoto>>,
+    days = 31,
+  ) {
+    await settle()
+    jest.setSystemTime(Date.now() + days * 86_400_000)
+    await app.restart()
+    await settle()
+    return app.device.mediaFiles.files.size
+  }
+
+  test("is deleted when nothing uses it", async () => {
+    expect(await countFilesAfterRestart(await startWithPhoto())).toBe(0)
+  })
+
+  test("was still there after 29 days", async () => {
+    expect(await countFilesAfterRestart(await startWithPhoto(), 29)).toBe(1)
+  })
+
+  test("stays for a deleted record", async () => {
+    const app = await startWithPhoto()
+    app.records.remove("meal_records", [(await app.saveMeal()).id])
+    expect(await countFilesAfterRestart(app)).toBe(1)
+  })
+
+  test("stays for an editor's autosave", async () => {
+    const app = await startWithPhoto()
+    app.device.cacheStorage.setItem("autosave", JSON.stringify({ photoUrls: [app.url] }))
+    expect(await countFilesAfterRestart(app)).toBe(1)
+  })
+})

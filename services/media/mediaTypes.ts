@@ -1,4 +1,20 @@
+import type { SyncError } from "@/domain/sync/localRecord"
+
+export const MEDIA_URL_PREFIX = "/media/"
+
 export type MediaKind = "photo" | "audio"
+export type MediaSize = "thumbnail" | "full"
+
+/** A file that was added on this device. */
+export interface LocalFile {
+  fileName: string
+  kind: MediaKind
+  /** ISO timestamp. */
+  addedAt: string
+  /** `unverified`: uploaded once, but the server may since have been restored from a backup. */
+  status: "pending" | "uploaded" | "unverified"
+  syncError: SyncError | null
+}
 
 const MIME_TYPES: Record<MediaKind, Record<string, string>> = {
   photo: { jpg: "image/jpeg", jpeg: "image/jpeg", png: "image/png", webp: "image/webp" },

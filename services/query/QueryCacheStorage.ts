@@ -38,7 +38,7 @@ export class QueryCacheStorage {
 
   /** Restores the cache if `accountId` wrote it, and stores every later change. */
   async open(accountId: string): Promise<void> {
-    this.close()
+    this.unsubscribe?.()
     const options = {
       queryClient: this.queryClient,
       persister: this.persister,
@@ -51,12 +51,8 @@ export class QueryCacheStorage {
     })
   }
 
-  close(): void {
-    this.unsubscribe?.()
-  }
-
   async clear(): Promise<void> {
-    this.close()
+    this.unsubscribe?.()
     await this.persister.removeClient()
     this.queryClient.clear()
   }

@@ -16,7 +16,7 @@ export class StorageQueue {
   private readonly pendingWrites = new Map<string, PendingWrite>()
   private flushListeners: (() => void)[] = []
   private isWriting = false
-  private isStopped = false
+  private isPaused = false
   private retryTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly storage: RecordStorage) {}
@@ -28,6 +28,11 @@ export class StorageQueue {
 
   remove(key: string): void {
     this.set(key, undefined)
+  }
+
+  /** Stores a key that has no queued write. Unlike `set`, it rejects when storage fails. */
+  setImmediately(key: string, value: unknown): Promise<void> {
+    return this.storage.setMany([[key, JSON.stringify(value)]])
   }
 
   /** Resolves when every queued write is stored. It never rejects: it waits through failures. */
@@ -42,15 +47,20 @@ export class StorageQueue {
   }
 
   startWriting(): void {
-    if (this.isWriting || this.isStopped) return
+    if (this.isWriting || this.isPaused) return
     this.isWriting = true
     clearTimeout(this.retryTimer)
     // Deferred, so that the writes of one event handler share a batch.
     void Promise.resolve().then(() => this.writeUntilEmpty())
   }
 
-  stop(): void {
-    this.isStopped = true
+  resume(): void {
+    this.isPaused = false
+    if (this.pendingWrites.size > 0) this.startWriting()
+  }
+
+  pause(): void {
+    this.isPaused = true
     clearTimeout(this.retryTimer)
   }
 
@@ -60,7 +70,7 @@ export class StorageQueue {
     } catch {
       this.isWriting = false
       this.store.setState({ hasFailed: true })
-      if (!this.isStopped) this.retryTimer = setTimeout(() => this.startWriting(), RETRY_DELAY_MS)
+      if (!this.isPaused) this.retryTimer = setTimeout(() => this.startWriting(), RETRY_DELAY_MS)
       return
     }
     this.isWriting = false

@@ -14,7 +14,7 @@ interface Dependencies extends SyncDependencies {
 export class Sync {
   private readonly recordTask: RetryingTask
   private readonly mediaTask: RetryingTask
-  private isStopped = false
+  private isEnabled = false
 
   constructor(private readonly dependencies: Dependencies) {
     this.recordTask = new RetryingTask((context) => syncRecords(dependencies, context))
@@ -46,12 +46,12 @@ export class Sync {
     this.mediaTask.cancel()
   }
 
-  stop(): void {
-    this.isStopped = true
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled
     this.cancel()
   }
 
   private canRun(): boolean {
-    return !this.isStopped && this.dependencies.accountStore.getState().token !== null
+    return this.isEnabled && this.dependencies.accountStore.getState().token !== null
   }
 }

@@ -1,13 +1,28 @@
-import type { JsonObject } from "@/domain/sync/json"
+import type { RecordsByCollection } from "@/domain/records/types"
+import type { components } from "@/services/api/generated/schema"
 
-export interface PushedChange {
-  changeId: string
-  collection: string
-  recordId: string
-  changedFields: JsonObject
-  baseFields: JsonObject
+type Schemas = components["schemas"]
+
+export type PushedChange = Required<Schemas["Change"]>
+export type PushResult = Schemas["PushResponse"]["results"][number]
+
+interface ServerRecords {
+  recipes: Schemas["SyncedRecipe"]
+  meal_records: Schemas["SyncedMealRecord"]
+  events: Schemas["SyncedMealEvent"]
+  plan_entries: Schemas["SyncedPlanEntry"]
+  shopping_items: Schemas["SyncedShoppingItem"]
+  favorites: Schemas["SyncedFavorite"]
 }
 
-export type PushResult =
-  | { changeId: string; status: "applied"; record: JsonObject | null }
-  | { changeId: string; status: "rejected"; code: string; message: string }
+type RequireAssignable<Source extends Target, Target> = Source
+
+/**
+ * The record types of `domain/` import nothing from the API. This type compiles only while they
+ * and the server's schemas are assignable to each other.
+ * @public
+ */
+export type RecordTypeCheck = [
+  RequireAssignable<ServerRecords, RecordsByCollection>,
+  RequireAssignable<RecordsByCollection, ServerRecords>,
+]

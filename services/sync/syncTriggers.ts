@@ -52,11 +52,13 @@ export function startSyncTriggers(services: Services<ServiceDevice>): () => void
     setInterval(() => void sync.run(), POLL_INTERVAL_MS),
     setInterval(probeServer, PROBE_INTERVAL_MS),
   ]
+  sync.setEnabled(true)
   applyToken(account.store.getState().token)
 
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe())
     timers.forEach((timer) => clearInterval(timer))
     realtime.disconnect()
+    sync.setEnabled(false)
   }
 }

@@ -1,4 +1,4 @@
-import { clear, createStore, entries, set } from "idb-keyval"
+import { clear, createStore, del, entries, set } from "idb-keyval"
 
 import type { MediaFiles } from "@/services/device/mediaFiles"
 
@@ -34,6 +34,10 @@ export function createIndexedDbMediaFiles(): MediaFiles {
       body.append("file", new Blob([files.get(fileName)!.blob], { type: mimeType }), fileName)
       const response = await fetch(url, { method: "PUT", headers, body, signal })
       return { status: response.status, body: await response.text() }
+    },
+    async remove(fileName) {
+      files.delete(fileName)
+      await del(fileName, store)
     },
     async removeAll() {
       files.clear()
