@@ -10,6 +10,7 @@ import { PAGE_MARGIN, radius, spacing } from "@/theme/metrics"
 
 import { Badge } from "./Badge"
 import { Cover } from "./Cover"
+import { EdgeFade } from "./EdgeFade"
 import { IconButton } from "./IconButton"
 import { Screen } from "./Screen"
 import { Text } from "./Text"
@@ -56,7 +57,8 @@ export function PhotoScreen({
         <PhotoPages title={title} photoUrls={photoUrls} height={coverHeight + insets.top} />
         <View style={styles.content}>{children}</View>
       </ScrollView>
-      {photoUrls.length > 0 && <View style={[styles.statusBarFill, { height: insets.top }]} />}
+      {/* Keeps the clock and battery readable over any photo. */}
+      {photoUrls.length > 0 && <EdgeFade edge="top" height={insets.top * 1.6} opaqueFraction={0} />}
       <View
         pointerEvents="box-none"
         style={[
@@ -141,15 +143,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   initialCover: { paddingTop: spacing.lg },
-  // Keeps the clock and battery readable over any photo.
-  statusBarFill: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.background,
-    opacity: 0.55,
-  },
   bar: {
     position: "absolute",
     top: 0,

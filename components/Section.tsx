@@ -43,10 +43,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,
-    rowGap: spacing.lg,
+    rowGap: spacing.md,
   },
   majorHeadingRow: { marginTop: spacing.xs },
   title: { flexShrink: 1 },
-  // A 44-point control overlaps the gaps, so that headings with and without one are spaced alike.
-  action: { marginVertical: -spacing.sm, minHeight: 36, justifyContent: "center" },
+  // A 44-point control overlaps the gaps, so that its heading stays near the content.
+  action: { marginVertical: -spacing.xs, justifyContent: "center" },
 })

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next"
 import { Platform, View } from "react-native"
 
 import { CookingBar } from "@/components/cooking/CookingBar"
+import { EdgeFade } from "@/components/EdgeFade"
 import { Icon, type IconName } from "@/components/Icon"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
@@ -45,6 +46,9 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
       pointerEvents="box-none"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      {Platform.OS !== "android" && (
+        <EdgeFade edge="bottom" height={insets.bottom + 64} opaqueFraction={0.65} />
+      )}
       <CookingBar />
       <View role="tablist" testID="tab-bar" style={[styles.bar, barStyle]}>
         {state.routes.map((route, index) => (
