@@ -12,6 +12,7 @@ import type { Device } from "@/services/device/device"
 import { expoImageEditor } from "@/services/device/imageEditor"
 
 import { browserNetwork } from "./browserNetwork"
+import { setFontScale } from "./fontScale"
 import { addPreviewStyles } from "./previewStyles"
 import { createIndexedDbMediaFiles } from "./storage/indexedDbMediaFiles"
 import {
@@ -36,7 +37,7 @@ const device: Device = {
 }
 
 const services = createServices({ device, apiUrl })
-window.okawari = { services, device: fakeDevice, navigation: navigationRef }
+window.okawari = { services, device: fakeDevice, navigation: navigationRef, setFontScale }
 
 function PreviewApp(): ReactElement {
   return <AppRoot services={services} />

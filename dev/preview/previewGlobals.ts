@@ -7,6 +7,11 @@ declare global {
     /** Set by Playwright before the page loads. */
     okawariApiUrl?: string
     /** Lets Playwright seed records, navigate and script the fakes. */
-    okawari: { services: Services; device: FakeDevice; navigation: typeof navigationRef }
+    okawari: {
+      services: Services
+      device: FakeDevice
+      navigation: typeof navigationRef
+      setFontScale(fontScale: number): void
+    }
   }
 }

@@ -55,6 +55,8 @@ function listSmallTargets(page: Page): Promise<string[]> {
 
 /** Approximates the system's 200% text size, which a browser does not pass to React Native. */
 export async function withLargeText(page: Page, action: () => Promise<void>): Promise<void> {
+  await page.evaluate(() => window.okawari.setFontScale(2))
+  await page.waitForTimeout(SETTLE_TIME_MS)
   const styleTag = await page.evaluateHandle(() => {
     const elements = [...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea")]
     const rules = elements.flatMap((element, index) => {
@@ -71,4 +73,5 @@ export async function withLargeText(page: Page, action: () => Promise<void>): Pr
   })
   await action()
   await styleTag.evaluate((element) => element.remove())
+  await page.evaluate(() => window.okawari.setFontScale(1))
 }
