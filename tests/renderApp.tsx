@@ -1,4 +1,5 @@
 import { StackActions } from "@react-navigation/native"
+import type { QueryClient } from "@tanstack/react-query"
 import { act, render, waitFor } from "@testing-library/react-native"
 
 import { AppRoot } from "@/AppRoot"
@@ -9,10 +10,16 @@ import { dismissToast } from "@/stores/toast"
 
 import { createTestServices } from "./createTestServices"
 
+const queryClients: QueryClient[] = []
+
+// The timers that expire unused queries would keep the process alive.
+afterAll(() => queryClients.forEach((queryClient) => queryClient.clear()))
+
 /** Renders the whole app. Passing the `device` of an unmounted app simulates a restart. */
 export async function renderApp(device = createFakeDevice()) {
   dismissToast()
   const { services, server } = createTestServices(device)
+  queryClients.push(services.queryClient)
   const { unmount } = await render(<AppRoot services={services} />)
   await waitFor(() => expect(navigationRef.isReady()).toBe(true))
   return { device, services, server, unmount }
