@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet } from "react-native"
 
 import { Text } from "@/components/Text"
-import { useScreenAwake } from "@/hooks/cooking/useScreenAwake"
+import { useScreenAwake } from "@/hooks/useScreenAwake"
 import { PAGE_MARGIN, spacing } from "@/theme/metrics"
 
 /** The transcript while listening. It follows the newest words and keeps the display on. */

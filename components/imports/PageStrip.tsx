@@ -58,7 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: "center",
     borderRadius: radius.control,
     borderWidth: 2,
-    borderColor: colors.background,
+    borderColor: colors.soft,
   },
   selected: { borderColor: colors.accent },
   image: { width: 52, height: 52, borderRadius: 10 },

@@ -60,7 +60,12 @@ export function PhotoImportProgress({
                 { zIndex: pages.length - index, transform: [{ rotate: STACK_ANGLES[index]! }] },
               ]}
             >
-              <Image source={{ uri: image.uri }} alt="" style={styles.image} />
+              <Image
+                source={{ uri: image.uri }}
+                alt=""
+                contentPosition="top left"
+                style={styles.image}
+              />
             </View>
           ))}
         </View>

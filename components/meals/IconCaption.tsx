@@ -9,7 +9,7 @@ export function IconCaption({ icon, text }: { icon: IconName; text: string }): R
   return (
     <View style={styles.row}>
       <Icon name={icon} size={14} color="secondaryText" />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" numberOfLines={2} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -11,8 +11,6 @@ import { useServices } from "@/hooks/useServices"
 import { PhotoCaptureView } from "./PhotoCaptureView"
 import { AddPhotoTile, PHOTO_TILE_SIZE, PhotoTile, PhotoTileGrid } from "./PhotoTiles"
 
-const MAX_PHOTO_DIMENSION = 1600
-
 interface PhotoFieldProps {
   label?: string
   photoUrls: string[]
@@ -45,7 +43,7 @@ export function PhotoField({
 
   const capture = usePhotoCapture({
     maxCount: maxCount - photoUrls.length,
-    maxDimension: MAX_PHOTO_DIMENSION,
+    maxDimension: LIMITS.photoDimension,
     async onImage({ uri }) {
       const url = await media.add(uri, "photo")
       latestUrls.current = [...latestUrls.current, url]

@@ -12,7 +12,7 @@ import { useRootNavigation } from "@/hooks/useRootNavigation"
 import { createStyles } from "@/theme/createStyles"
 import { radius, spacing } from "@/theme/metrics"
 
-import { CategoryTile } from "./CategoryTile"
+import { IngredientTile } from "./IngredientTile"
 
 const HIGHLIGHT_COUNT = 8
 
@@ -44,7 +44,7 @@ export function InSeasonSection(): ReactElement {
               onPress={() => navigation.navigate("SeasonalDetail", { ingredientId: ingredient.id })}
               style={styles.item}
             >
-              <CategoryTile category={ingredient.category} size={36} />
+              <IngredientTile ingredient={ingredient} size={36} />
               <Text variant="label">{name}</Text>
             </Touchable>
           )

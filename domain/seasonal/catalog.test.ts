@@ -6,6 +6,7 @@ import {
   SEASONAL_INGREDIENTS,
   searchSeasonalIngredients,
 } from "./catalog"
+import { GLYPH_PATHS } from "./glyphs"
 import { MONTHS } from "./seasons"
 
 describe("the bundled list", () => {
@@ -18,6 +19,16 @@ describe("the bundled list", () => {
   test("uses exactly the known categories", () => {
     const categories = SEASONAL_INGREDIENTS.map(({ category }) => category)
     expect(new Set(categories)).toEqual(new Set(SEASONAL_CATEGORIES))
+  })
+
+  test("uses exactly the known glyphs", () => {
+    const glyphs = SEASONAL_INGREDIENTS.map(({ glyph }) => glyph)
+    expect(new Set(glyphs)).toEqual(new Set(Object.keys(GLYPH_PATHS)))
+  })
+
+  test("uses exactly the known tones", () => {
+    const tones = SEASONAL_INGREDIENTS.map(({ tone }) => tone)
+    expect(new Set(tones)).toEqual(new Set(["rose", "sage", "indigo", "gold", "neutral"]))
   })
 
   test("uses only the months 1 to 12", () => {

@@ -1,13 +1,14 @@
 import bundledIngredients from "@/assets/data/seasonalIngredients.json"
 import { normalizeSearchText } from "@/domain/text/normalize"
 
+import type { GLYPH_PATHS } from "./glyphs"
 import type { SeasonRegion } from "./regions"
 
 export const SEASONAL_CATEGORIES = ["vegetable", "fruit", "fish", "mushroom"] as const
 
-export type SeasonalCategory = (typeof SEASONAL_CATEGORIES)[number]
+type SeasonalCategory = (typeof SEASONAL_CATEGORIES)[number]
 
-export interface LocalizedText {
+interface LocalizedText {
   en: string
   ja: string
 }
@@ -15,6 +16,9 @@ export interface LocalizedText {
 export interface SeasonalIngredient {
   id: string
   category: SeasonalCategory
+  /** The drawing that stands for it, and the tint behind that. */
+  glyph: keyof typeof GLYPH_PATHS
+  tone: "rose" | "sage" | "indigo" | "gold" | "neutral"
   name: LocalizedText
   aliases: string[]
   /** Months from 1 to 12. Empty where the region has no harvest on record. */
@@ -23,7 +27,7 @@ export interface SeasonalIngredient {
   storageTips: LocalizedText
 }
 
-// A JSON import widens `category` to string. catalog.test.ts checks its values.
+// A JSON import widens the union fields to string. catalog.test.ts checks their values.
 export const SEASONAL_INGREDIENTS = bundledIngredients as SeasonalIngredient[]
 
 // Only words that leave it the same fresh ingredient: "dried tomato" and "water chestnut" are not.

@@ -17,7 +17,7 @@ export const imports = {
     exhausted: "None left until {{date}}",
     exhaustedMessage:
       "You’ve used this month’s {{limit}} photo imports. You get {{limit}} more on {{date}}.",
-    hint: "Only an import that works counts. Resets on {{date}}.",
+    hint: "Resets on {{date}}. A failed import doesn’t count.",
   },
   createDraft: "Create the draft",
   creatingDraft: "Writing…",
@@ -46,7 +46,7 @@ export const imports = {
   voice: {
     introTitle: "Talk as you cook",
     introMessage:
-      "Name the dish, then say what goes in and what you do. “Two onions, no, three” is fine.",
+      "Say what goes in and what you do. It’s fine to change your mind: “two onions, no, three”.",
     start: "Start talking",
     pause: "Pause",
     resume: "Keep talking",
@@ -74,7 +74,8 @@ export const imports = {
   },
   text: {
     label: "Recipe text",
-    placeholder: "Tomato soup\n6 tomatoes\n1 onion\nSoften the onion, add the tomatoes and simmer.",
+    placeholder:
+      "For example:\n\nTomato soup\n6 tomatoes\n1 onion\nSoften the onion, add the tomatoes and simmer.",
     hint: "A note or a chat message, in any order. Whatever we can’t place goes into the recipe’s note.",
     paste: "Paste",
     clear: "Clear",

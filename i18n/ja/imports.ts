@@ -75,7 +75,7 @@ export const imports: Translation<"imports"> = {
   },
   text: {
     label: "レシピの文章",
-    placeholder: "トマトスープ\nトマト 6個\n玉ねぎ 1個\n玉ねぎを炒め、トマトを加えて煮る。",
+    placeholder: "例：\n\nトマトスープ\nトマト 6個\n玉ねぎ 1個\n玉ねぎを炒め、トマトを加えて煮る。",
     hint: "メモやチャットの文章をそのままどうぞ。振り分けられない部分はレシピのメモに残ります。",
     paste: "貼り付け",
     clear: "クリア",

@@ -41,7 +41,7 @@ export function EventEditorScreen({ route }: StackScreenProps<"EventEditor">): R
         render={({ field }) => (
           <DateField
             label={t("events.editor.date")}
-            shortcutOffsets={[0, -1]}
+            shortcutOffsets={[0]}
             value={field.value}
             onChange={field.onChange}
           />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native"
 
 import { Card } from "@/components/Card"
 import { Screen } from "@/components/Screen"
-import { CategoryTile } from "@/components/seasonal/CategoryTile"
+import { IngredientTile } from "@/components/seasonal/IngredientTile"
 import { IngredientRecipes } from "@/components/seasonal/IngredientRecipes"
 import { MonthBar } from "@/components/seasonal/MonthBar"
 import { RegionButton } from "@/components/seasonal/RegionButton"
@@ -27,7 +27,7 @@ export function SeasonalDetailScreen({ route }: StackScreenProps<"SeasonalDetail
   return (
     <Screen header={<StackHeader title={t("seasonal.title")} />}>
       <View style={styles.summary}>
-        <CategoryTile category={ingredient.category} size={72} />
+        <IngredientTile ingredient={ingredient} size={72} />
         <View style={styles.names}>
           <Text variant="heading" role="heading">
             {name}

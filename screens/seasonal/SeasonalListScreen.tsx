@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ListRow"
 import { Screen } from "@/components/Screen"
 import { ScreenList } from "@/components/ScreenList"
 import { SearchField } from "@/components/SearchField"
-import { CategoryTile } from "@/components/seasonal/CategoryTile"
+import { IngredientTile } from "@/components/seasonal/IngredientTile"
 import { RegionButton } from "@/components/seasonal/RegionButton"
 import { SeasonBadge } from "@/components/seasonal/SeasonBadge"
 import { Section } from "@/components/Section"
@@ -74,7 +74,7 @@ export function SeasonalListScreen({ navigation }: StackScreenProps<"SeasonalLis
                 title={name}
                 subtitle={monthsText}
                 accessibilityLabel={[name, t(`seasonal.statuses.${status}`), monthsText].join(", ")}
-                leading={<CategoryTile category={ingredient.category} />}
+                leading={<IngredientTile ingredient={ingredient} />}
                 trailing={hasBadge && <SeasonBadge status={status} />}
                 hasChevron={!hasBadge}
                 onPress={() =>
