@@ -13,8 +13,8 @@ jest.mock(
 )
 
 // jest-expo's iOS preset has no native action sheet, so both presets use the one drawn in JavaScript.
-jest.mock("@expo/react-native-action-sheet/lib/module/ActionSheet", () =>
-  jest.requireActual("@expo/react-native-action-sheet/lib/module/ActionSheet/CustomActionSheet"),
+jest.mock("@expo/react-native-action-sheet/lib/commonjs/ActionSheet", () =>
+  jest.requireActual("@expo/react-native-action-sheet/lib/commonjs/ActionSheet/CustomActionSheet"),
 )
 
 configure({ asyncUtilTimeout: 15_000 })

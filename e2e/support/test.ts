@@ -27,7 +27,9 @@ export const test = base.extend<PhoneOptions & PhoneFixtures>({
     const pages: Page[] = []
     const uncaughtErrors: Error[] = []
     await provide(async () => {
-      const context = await browser.newContext({ locale: LOCALES[language] })
+      // Chromium treats a page that was loaded offline as public, and would block the test API.
+      const permissions = ["local-network-access"]
+      const context = await browser.newContext({ locale: LOCALES[language], permissions })
       const page = await context.newPage()
       pages.push(page)
       page.on("pageerror", (error) => uncaughtErrors.push(error))
