@@ -6,6 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { radius, spacing } from "@/theme/metrics"
 import { useTheme } from "@/theme/ThemeProvider"
 
+// On Android the library reports the selection before it has rendered as closed, and it drops a
+// menu that is opened in between.
+const SELECTION_DELAY_MS = 50
+
 export interface MenuItem {
   label: string
   isDestructive?: boolean
@@ -59,7 +63,10 @@ export function useMenu(): (menu: Menu) => void {
           paddingBottom: insets.bottom,
         },
       },
-      (index = shownItems.length) => (shownItems[index]?.onSelect ?? onCancel)?.(),
+      (index = shownItems.length) => {
+        const handleSelection = shownItems[index]?.onSelect ?? onCancel
+        if (handleSelection) setTimeout(handleSelection, SELECTION_DELAY_MS)
+      },
     )
   }
 }

@@ -12,9 +12,9 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 )
 
-// jest-expo's iOS preset has no native action sheet, so both presets use the one drawn in JavaScript.
-jest.mock("@expo/react-native-action-sheet/lib/commonjs/ActionSheet", () =>
-  jest.requireActual("@expo/react-native-action-sheet/lib/commonjs/ActionSheet/CustomActionSheet"),
+jest.mock(
+  "@expo/react-native-action-sheet/lib/commonjs/ActionSheet",
+  () => jest.requireActual("./FakeActionSheet").FakeActionSheet,
 )
 
 configure({ asyncUtilTimeout: 15_000 })
