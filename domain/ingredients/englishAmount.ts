@@ -1,4 +1,4 @@
-import { APPROXIMATION, UNIT_MODIFIER, WORD_END } from "./englishWords"
+import { APPROXIMATION, LETTERS, UNIT_MODIFIER, WORD_END } from "./englishWords"
 import {
   type Amount,
   createRange,
@@ -23,12 +23,12 @@ const NUMBER_WORDS = ["one", "two", "three", "four", "five", "six", "seven", "ei
 const NUMBER_WORD = `(?:${NUMBER_WORDS.join("|")})${WORD_END}`
 const CARDINAL = `(?:${NUMBER}|${NUMBER_WORD})`
 const RANGE = `${NUMBER}(?:-?${RANGE_SEPARATOR}${NUMBER})?`
-const LENGTH_UNIT = String.raw`(?:(?:inch(?:es)?|in|cm|mm)(?!\p{L})\.?|["”″])`
+const LENGTH_UNIT = String.raw`(?:(?:inch(?:es)?|in|cm|mm)(?![${LETTERS}])\.?|["”″])`
 const MEASURE = `${RANGE}[ -]?${MEASURE_UNIT}`
 const DIMENSION = `${RANGE}(?:[ -]?${LENGTH_UNIT})?(?:[ -]?(?:x|×|by)[ -]?${NUMBER})?[ -]?${LENGTH_UNIT}(?:[ -](?:thick|long|wide))?`
 
 function createPattern(source: string): RegExp {
-  return new RegExp(`^(?:${source}) ?`, "iu")
+  return new RegExp(`^(?:${source}) ?`, "i")
 }
 
 const PART_OF = createPattern(
@@ -44,7 +44,7 @@ const FIRST_NUMBER = createPattern(
 const AND_A_HALF = createPattern("and a half")
 const SECOND_NUMBER = createPattern(`(?:[-–—−~〜]|to |or ) ?(${CARDINAL})`)
 const DOZEN = createPattern(`dozen${WORD_END}`)
-const TIMES = createPattern(String.raw`[x×](?!\p{L})`)
+const TIMES = createPattern(String.raw`[x×](?![${LETTERS}])`)
 const ITEM_SIZE = createPattern(
   `(?:${MEASURE}|${DIMENSION})(?: ?/ ?(?:${MEASURE}|${DIMENSION})(?: ${MEASURE})?)*`,
 )
@@ -153,7 +153,7 @@ export function readLeadingAmount(line: string, isAfterName = false): LeadingAmo
 
 const TRAILING_AMOUNT = new RegExp(
   `(?:[,:=] ?| [-–—] | [x×] ?)(?=(?:${APPROXIMATION} )?${NUMBER})| (?=${MEASURE}|${RANGE}(?: ?${ENGLISH_UNIT})?$)`,
-  "iu",
+  "i",
 )
 
 /** Reads a line whose name comes first: "Flour: 200 g", "eggs x2" or "sugar 2/3 cup, sifted". */

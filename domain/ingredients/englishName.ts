@@ -2,6 +2,7 @@ import {
   ADJECTIVE,
   ADVERB,
   CLAUSE_START,
+  LETTERS,
   PREPARATION,
   REMARK_START,
   SIZE,
@@ -15,19 +16,19 @@ const ACTIONS = `${ACTION}(?:(?:,? and|,? or|,)? ${ACTION}){0,5}`
 
 const DESCRIPTOR = new RegExp(
   `(?<=^| )(?:${ACTIONS}|${SIZE}(?: (?:or|to) ${SIZE})?${WORD_END}),?(?: |$)`,
-  "giu",
+  "gi",
 )
 const ONLY_MODIFIERS = new RegExp(
   `^(?:(?:${ACTION}|${SIZE}|${ADJECTIVE}|and|or|very)(?: |$))+$`,
-  "iu",
+  "i",
 )
 const REMARK = new RegExp(
   `[.;:] | [-–—] | (?=${REMARK_START}${WORD_END}|(?:or|and|\\+) (?:about )?${NUMBER}(?!%)|${ACTION} (?:in|into|to|with|on|until|and|then|fine|thin|lengthwise)${WORD_END})`,
-  "iu",
+  "i",
 )
 const REMARK_CLAUSE = new RegExp(
-  `^(?:${CLAUSE_START}|${ACTION}|${REMARK_START}|\\p{L}+ly)${WORD_END}|${NUMBER}|(?:ed|only|off|fine|thin)(?: and|$)`,
-  "iu",
+  `^(?:${CLAUSE_START}|${ACTION}|${REMARK_START}|[${LETTERS}]+ly)${WORD_END}|${NUMBER}|(?:ed|only|off|fine|thin)(?: and|$)`,
+  "i",
 )
 const ALTERNATIVE = /(?:^| )(?:or|and|and\/or) /i
 /** Foods that are sold under a name that includes their preparation. */

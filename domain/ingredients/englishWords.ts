@@ -8,7 +8,9 @@ function createAlternatives(words: string): string {
   return `(?:${longestFirst.join("|").replaceAll("_", "[ -]")})`
 }
 
-export const WORD_END = String.raw`(?![\p{L}\d'’-])`
+/** The Latin letters, for a character class. `\p{L}` is several times slower without a JIT. */
+export const LETTERS = "a-zà-öø-ɏ"
+export const WORD_END = String.raw`(?![${LETTERS}\d'’-])`
 
 /** What the cook does to an ingredient. Words that name a product, such as "dried", are absent. */
 export const PREPARATION = createAlternatives(`

@@ -23,6 +23,8 @@ export const NUMBER = `(?:${[
 export const RANGE_SEPARATOR = "(?: ?[-–—−~〜] ?|-? to | or |から)"
 
 const QUANTITY_TEXT = new RegExp(`^(${NUMBER})(?:${RANGE_SEPARATOR}(${NUMBER}))?$`, "i")
+const FRACTION_GLYPH = new RegExp(GLYPH)
+const DIGIT_GROUPS = new RegExp(`^${GROUPED_INTEGER}`)
 const WIDTH_VARIANTS = /[\u2113\u3380-\u33ff\uff01-\uff9f]+/g
 const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u00ad\u200b\u2060\ufeff]/g
 
@@ -39,12 +41,12 @@ export function normalizeLineText(text: string): string {
 /** Returns the value of `text`, which must match `NUMBER`. */
 export function parseNumber(text: string): number {
   const expanded = text.replace(
-    new RegExp(GLYPH),
+    FRACTION_GLYPH,
     (glyph) => ` ${glyph.normalize("NFKC").replace("⁄", "/")}`,
   )
   const fraction = /^(?:(\d+)[^\d/]+)? ?(\d+) ?\/ ?(\d+)$/.exec(expanded)
   if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3])
-  const hasDigitGroups = new RegExp(`^${GROUPED_INTEGER}`).test(text)
+  const hasDigitGroups = DIGIT_GROUPS.test(text)
   return Number(hasDigitGroups ? text.replaceAll(",", "") : text.replace(",", "."))
 }
 

@@ -11,9 +11,9 @@ const FRACTION_TOLERANCE = 0.001
 const TIE_BIAS = 1 + 1e-12
 
 const MEASURE = `(${NUMBER})(?:${RANGE_SEPARATOR}(${NUMBER}))?( ?)(${MEASURE_UNIT}|個|本|枚)`
-const MEASURES = new RegExp(MEASURE, "giu")
+const MEASURES = new RegExp(MEASURE, "gi")
 /** A part of a note that only restates or adjusts the amount: "2oz", "plus 1 tbsp", "約150g". */
-const RESTATED_AMOUNT = new RegExp(`^(?:about |plus |minus |約|計)?(?:${MEASURE}[ /]?){1,3}$`, "iu")
+const RESTATED_AMOUNT = new RegExp(`^(?:about |plus |minus |約|計)?(?:${MEASURE}[ /]?){1,3}$`, "i")
 
 function scaleQuantity(quantity: number, factor: number, unit: string): number {
   const scaled = quantity * factor

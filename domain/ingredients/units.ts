@@ -1,5 +1,7 @@
 import { normalizeName } from "@/domain/text/normalize"
 
+import { LETTERS } from "./englishWords"
+
 /** `metric` and `imperial` measure weight or volume. `imperial` includes spoons and cups. */
 type UnitKind = "metric" | "imperial" | "container" | "count" | "approximate"
 
@@ -80,12 +82,12 @@ function createSpellingPattern(kinds: UnitKind[]): string {
   return spellings.join("|")
 }
 
-const UNIT_END = String.raw`(?:\(e?s\))?(?![\p{L}'’]|-\p{L})\.?`
+const UNIT_END = String.raw`(?:\(e?s\))?(?![${LETTERS}'’]|-[${LETTERS}])\.?`
 
-/** Regular expression source for an English unit of weight or volume. Needs the `u` flag. */
+/** Regular expression source for an English unit of weight or volume. */
 export const MEASURE_UNIT = `(?:(?:${createSpellingPattern(["metric", "imperial"])}|t)${UNIT_END})`
 export const CONTAINER_UNIT = `(?:${createSpellingPattern(["container"])})`
-/** Regular expression source for any English unit. Needs the `u` flag. */
+/** Regular expression source for any English unit. */
 export const ENGLISH_UNIT = `(?:${MEASURE_UNIT}|(?:${createSpellingPattern(["container", "count", "approximate"])})${UNIT_END})`
 
 /** Returns the key under which two spellings are the same unit: `g` and `grams` give `gram`. */

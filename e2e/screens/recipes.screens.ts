@@ -1,7 +1,10 @@
+import { randomUUID } from "node:crypto"
+
+import { addCalendarDays } from "@/domain/dates/calendarDate"
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 
 import type { Phone } from "../support/Phone"
-import { signIn } from "../support/signIn"
+import { signIn, waitForSync } from "../support/signIn"
 import { expect, test } from "../support/test"
 
 const SAMPLES = {
@@ -24,7 +27,7 @@ const SAMPLES = {
     note: "Even better the next day.",
     tags: ["Curry", "Weeknight"],
     longTitle:
-      "Grandmother’s slow-braised short ribs with star anise, orange peel and far too much ginger for New Y",
+      "Grandmother’s slow-braised beef ribs with star anise, orange peel and far too much ginger for winter",
   },
   ja: {
     titles: [
@@ -85,8 +88,13 @@ async function createRecipes(phone: Phone) {
       photoUrls: photoName ? [await phone.addPhoto(photoName)] : [],
       ...(index === 0 && content),
     })
-    const meal = { recipeId: recipe.id, title, date: await phone.getDate(-9 - index * 11) }
-    await phone.createRecords("meal_records", Array(COOK_COUNTS[index]).fill(meal))
+    const lastDate = await phone.getDate(-9 - index * 11)
+    const meals = Array.from({ length: COOK_COUNTS[index]! }, (_, mealIndex) => ({
+      recipeId: recipe.id,
+      title,
+      date: addCalendarDays(lastDate, -17 * mealIndex),
+    }))
+    await phone.createRecords("meal_records", meals)
     recipes.unshift(recipe)
   }
   return recipes
@@ -187,6 +195,34 @@ test("recipe editor", async ({ phone }) => {
 
   await phone.navigate("RecipeEditor", { recipeId: (await createLongRecipe(phone)).id })
   await phone.captureLongContent("recipe-editor")
+})
+
+test("recipes of a member", async ({ phone }) => {
+  const { t, page } = phone
+  const { titles, steps } = SAMPLES[phone.language]
+  await signIn(phone)
+  await page.route("**/recipes/*", () => {})
+  await phone.navigate("RecipeDetail", { recipeId: randomUUID() })
+  await phone.capture("recipe-detail", "loading")
+  await page.unrouteAll()
+
+  const fields = { title: titles[2]!, steps, visibility: "community", baseServings: -1 } as const
+  const rejectedRecipe = await phone.createRecord("recipes", fields)
+  await waitForSync(phone)
+  await phone.navigate("RecipeDetail", { recipeId: rejectedRecipe.id })
+  await phone.capture("recipe-detail", "sync-failed")
+
+  await phone.setOffline(true)
+  await phone.navigate("RecipeDetail", { recipeId: randomUUID() })
+  await expect(phone.getText(t("common.errorTitle"))).toBeVisible()
+  await phone.capture("recipe-detail", "offline")
+
+  await phone.navigate("RecipeEditor")
+  await phone.getField(t("recipes.editor.title")).fill(titles[4]!)
+  await phone.openTab("Recipes")
+  await phone.capture("recipe-list", "offline")
+  await phone.getButton(t("recipes.autosave.resume")).click()
+  await phone.capture("recipe-editor", "restored")
 })
 
 test("link import", async ({ phone }) => {

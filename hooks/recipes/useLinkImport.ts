@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next"
 import { parsePageAddress } from "@/domain/importers/pageAddress"
 import { hasDecodingErrors, readRecipePage } from "@/domain/importers/recipePage"
 import { LIMITS } from "@/domain/limits"
-import { createRecipeFieldsFromDraft } from "@/domain/recipes/createRecipeFieldsFromDraft"
 import { useNoteLabels } from "@/hooks/archives/useNoteLabels"
-import { useRootNavigation } from "@/hooks/useRootNavigation"
+import { useOpenDraft } from "@/hooks/imports/useOpenDraft"
 import { useServices } from "@/hooks/useServices"
 import { PageError, type PageErrorCode } from "@/services/importers/fetchPageHtml"
 import { showToast } from "@/stores/toast"
@@ -28,8 +27,8 @@ interface LinkImport {
 /** Fetches the page at the entered address, stores its recipe as a draft and opens the editor. */
 export function useLinkImport(): LinkImport {
   const { t } = useTranslation()
-  const { device, media, records } = useServices()
-  const navigation = useRootNavigation()
+  const { device, media } = useServices()
+  const openDraft = useOpenDraft()
   const noteLabels = useNoteLabels()
   const [address, setAddress] = useState("")
   const [state, setState] = useState<LinkImportState>({ status: "idle" })
@@ -54,15 +53,7 @@ export function useLinkImport(): LinkImport {
     const mediaUrl = photoUrl && (await storePhoto(photoUrl, signal).catch(() => undefined))
     if (signal.aborted) return
 
-    const fields = createRecipeFieldsFromDraft(draft)
-    const recipe = records.create("recipes", {
-      ...fields,
-      title: fields.title || t("recipes.untitled"),
-      photoUrls: mediaUrl ? [mediaUrl] : [],
-      origin: "link",
-      isDraft: true,
-    })
-    navigation.replace("RecipeEditor", { recipeId: recipe.id })
+    void openDraft(draft, { origin: "link", photoUrls: mediaUrl ? [mediaUrl] : [] })
     if (photoUrl && !mediaUrl) showToast({ message: t("recipes.link.photoFailed") })
   }
 

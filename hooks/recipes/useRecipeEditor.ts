@@ -53,11 +53,17 @@ function writeRecipe(
   return recipe.id
 }
 
-function hasChanges({ input, openedFields }: EditorSession, values: RecipeFormValues): boolean {
+function hasChanges({ input, openedFields, values }: EditorSession): boolean {
   return (
     JSON.stringify(values) !==
     JSON.stringify(createRecipeFormValues(openedFields, input.doubtfulLines))
   )
+}
+
+/** The marks on doubtful lines are in no record, so their session is kept even without changes. */
+function updateAutosave(session: EditorSession): void {
+  if (hasChanges(session) || session.input.doubtfulLines?.length) writeAutosave(session)
+  else removeAutosave(session.input)
 }
 
 /** `confirmPublishing` resolves to whether the user has accepted the community rules. */
@@ -68,36 +74,31 @@ export function useRecipeEditor(
   const { t } = useTranslation()
   const { records } = useServices()
   const navigation = useRootNavigation()
-  const createSession = (): EditorSession =>
-    createEditorSession(input, input.recipeId ? records.get("recipes", input.recipeId) : undefined)
+  const createSession = (from: RecipeEditorInput): EditorSession =>
+    createEditorSession(from, from.recipeId ? records.get("recipes", from.recipeId) : undefined)
 
-  const [isRestored, setIsRestored] = useState(() => findAutosave(input) !== undefined)
-  const [session, setSession] = useState(() => findAutosave(input) ?? createSession())
+  const [session, setSession] = useState(() => findAutosave(input) ?? createSession(input))
   const resolver = useMemo(() => yupResolver(createRecipeFormSchema(t)), [t])
   const form = useForm<RecipeFormValues>({ defaultValues: session.values, resolver })
+  const isRestored = useMemo(() => hasChanges(session), [session])
   const isSaved = useRef(false)
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          if (isSaved.current) return
-          // The form mutates `values` in place, so the store keeps a copy.
-          if (hasChanges(session, values))
-            writeAutosave({ ...session, values: structuredClone(values) })
-          else removeAutosave(session.input)
-        },
-      }),
-    [form, session],
-  )
+  useEffect(() => {
+    function saveValues(values: RecipeFormValues): void {
+      // The form mutates `values` in place, so the store keeps a copy.
+      if (!isSaved.current) updateAutosave({ ...session, values: structuredClone(values) })
+    }
+    saveValues(form.getValues())
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => saveValues(values),
+    })
+  }, [form, session])
 
   function discardAutosave(): void {
-    const freshSession = createSession()
+    const freshSession = createSession(session.input)
     form.reset(freshSession.values)
-    removeAutosave(input)
     setSession(freshSession)
-    setIsRestored(false)
   }
 
   async function submitValues(values: RecipeFormValues): Promise<void> {

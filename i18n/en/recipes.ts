@@ -105,7 +105,7 @@ export const recipes = {
     source: "Source",
     deleted: "Recipe deleted",
     removedTitle: "This recipe isn’t available",
-    removedMessage: "It was deleted, or is no longer shared with you.",
+    removedMessage: "It was deleted or is no longer shared.",
   },
   cooked: {
     logged: "Added to your meals",
@@ -139,6 +139,7 @@ export const recipes = {
     doubtfulMessage_other: "{{count}} lines were hard to read. They’re marked below.",
     doubtful: "Hard to read. Please check.",
     confirmLine: "Looks right",
+    original: "Original",
     viewOriginal: "View the original photo",
     addIngredient: "Add an ingredient",
     ingredientPlaceholder: "2 tbsp olive oil",
@@ -184,7 +185,7 @@ export const recipes = {
     seenByEveryone: "Everyone on Okawari will see this recipe.",
     seenByGroups: "Members of {{names}} will see this recipe.",
     invalid: {
-      summary: "Something needs fixing before you can save. It’s marked above.",
+      summary: "Fix the marked fields, then save again.",
       title: "Give your recipe a title.",
       name: "Name this ingredient, or remove it.",
       quantity: "Write the quantity as a number, such as 2, 1.5, 3/4 or 2-3.",
@@ -199,7 +200,7 @@ export const recipes = {
   link: {
     title: "From a link",
     heading: "Save a recipe from the web",
-    message: "Paste the page’s link. You get the ingredients, steps and photo as a private draft.",
+    message: "Paste its link to get the ingredients, steps and photo as a private draft.",
     address: "Link to the recipe",
     paste: "Paste",
     submit: "Get the recipe",

@@ -135,6 +135,7 @@ export const recipes: Translation<"recipes"> = {
     doubtfulMessage_other: "読み取りにくかった{{count}}行に印を付けました。",
     doubtful: "読み取りにくい行です。",
     confirmLine: "このままでOK",
+    original: "元の写真",
     viewOriginal: "元の写真を見る",
     addIngredient: "材料を追加",
     ingredientPlaceholder: "醤油 大さじ2",

@@ -35,7 +35,7 @@ export function LinkImportScreen({ navigation }: StackScreenProps<"LinkImport">)
   return (
     <Screen header={<StackHeader exit="close" title={t("recipes.link.title")} />} footer={footer}>
       <EmptyState
-        illustration="cloud"
+        illustration="webPage"
         title={t("recipes.link.heading")}
         message={t("recipes.link.message")}
       >

@@ -8,7 +8,7 @@ import { getCurrentRoute, navigate, renderApp } from "@/tests/renderApp"
 const FIELDS = {
   title: "Leek pie",
   ingredients: parseIngredientLines(["200 g flour", "Filling:", "2 leeks"]),
-  steps: ["Bake."],
+  steps: ["Sift the flour."],
   sourceUrl: "https://example.com/pie",
 }
 
@@ -90,16 +90,26 @@ test("planning a recipe for a past day does not count as cooking it", async () =
   expect(screen.getByText("Not cooked yet")).toBeOnTheScreen()
 })
 
-test.each([
-  ["Add to shopping list", "AddToShopping"],
-  ["Start cooking", "Cooking"],
-])("%s passes on the shown servings", async (label, name) => {
+test("shopping starts from the shown servings", async () => {
   const { recipeId } = await renderDetail()
   await pressButton("More servings")
 
-  await pressButton(label)
+  await pressButton("Add to shopping list")
 
-  expect(getCurrentRoute()).toMatchObject({ name, params: { recipeId, servings: 3 } })
+  expect(getCurrentRoute()).toMatchObject({
+    name: "AddToShopping",
+    params: { recipeId, servings: 3 },
+  })
+})
+
+test("cooking starts from the shown servings", async () => {
+  await renderDetail()
+  await pressButton("More servings")
+
+  await pressButton("Start cooking")
+
+  expect(getCurrentRoute()?.name).toBe("Cooking")
+  expect(await screen.findByText("300 g")).toBeOnTheScreen()
 })
 
 test("an ingredient links to its seasonal entry", async () => {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import type { NewRecordFields } from "@/domain/records/defaults"
 import { buildGroup } from "@/tests/buildGroup"
-import { signIn } from "@/tests/createTestServices"
+import { signIn, TEST_ACCOUNT } from "@/tests/createTestServices"
 import { getCurrentRoute, navigate, renderApp } from "@/tests/renderApp"
 
 const STEW = {
@@ -37,6 +37,7 @@ async function renderEditor(fields: NewRecordFields<"recipes"> = STEW, doubtfulL
 async function renderMemberEditor() {
   const app = await renderApp()
   app.server.setHandler("GET /groups", () => [buildGroup()])
+  app.server.setHandler("GET /account", () => ({ ...TEST_ACCOUNT, rulesAcceptedAt: null }))
   await act(() => signIn(app.services))
   await navigate("RecipeEditor", { initialFields: { title: "Stew" } })
   return app
@@ -70,6 +71,16 @@ test("a whole line in the name field fills the row's empty amount", async () => 
   await fireEvent(screen.getByLabelText("Ingredient 1"), "blur")
 
   expect(screen.getByLabelText("Quantity of ingredient 1")).toHaveDisplayValue("2")
+})
+
+test("a section can start in the middle of the list", async () => {
+  const { saveRecipe } = await renderEditor()
+  await pressButton("Options for stock")
+  await pressButton("Start a section here")
+
+  await enterText("Section name", "Broth")
+
+  expect((await saveRecipe()).ingredients).toMatchObject([{ section: "" }, { section: "Broth" }])
 })
 
 test("a removed ingredient comes back with Undo", async () => {
@@ -156,6 +167,30 @@ describe("the autosave", () => {
     expect(screen.getByLabelText("Step 2")).toHaveDisplayValue("Simmer.")
   })
 
+  test("is not left by an edit that was taken back", async () => {
+    const { recipeId } = await renderEditor()
+    await enterText("Add an ingredient", "salt\n")
+    await pressButton("Options for salt")
+    await pressButton("Remove")
+
+    await navigate("RecipeDetail", { recipeId })
+
+    expect(screen.queryByRole("button", { name: "Continue editing" })).toBeNull()
+  })
+
+  test("comes back with Undo after it is discarded from the detail screen", async () => {
+    const { recipeId } = await renderEditor()
+    await enterText("Title", "Winter stew")
+    await pressButton("Close")
+    await navigate("RecipeDetail", { recipeId })
+    await pressButton("Discard")
+
+    await pressButton("Undo")
+    await pressButton("Continue editing")
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Winter stew")
+  })
+
   test("is removed by saving", async () => {
     const { saveRecipe } = await renderEditor()
     await enterText("Title", "Winter stew")
@@ -175,6 +210,15 @@ describe("an imported draft", () => {
     await renderEditor(DRAFT, ["2 leeks", "Simmer."])
 
     await enterText("Quantity of ingredient 1", "3")
+
+    expect(screen.getByText(/^1 line was hard to read/)).toBeOnTheScreen()
+  })
+
+  test("keeps its marks when it is opened again", async () => {
+    const { recipeId } = await renderEditor(DRAFT, ["2 leeks"])
+    await pressButton("Close")
+
+    await navigate("RecipeEditor", { recipeId })
 
     expect(screen.getByText(/^1 line was hard to read/)).toBeOnTheScreen()
   })

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react"
 import { Controller, FormProvider } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
+import { Chip } from "@/components/Chip"
 import { FormTextField } from "@/components/FormTextField"
-import { IconButton } from "@/components/IconButton"
 import { Notice } from "@/components/Notice"
 import { PhotoField } from "@/components/photos/PhotoField"
 import { DraftReview } from "@/components/recipes/editor/DraftReview"
@@ -38,10 +38,10 @@ export function RecipeEditorScreen({
       title={t(`recipes.editor.titles.${getEditorMode(session)}`)}
       actions={
         hasOriginalPhoto && (
-          <IconButton
-            variant="circle"
+          <Chip
             icon="image-outline"
-            label={t("recipes.editor.viewOriginal")}
+            label={t("recipes.editor.original")}
+            accessibilityLabel={t("recipes.editor.viewOriginal")}
             onPress={() => navigation.navigate("PhotoViewer", { photoUrls, initialIndex: 0 })}
           />
         )

@@ -2,18 +2,20 @@ import { type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import Animated, { useReducedMotion } from "react-native-reanimated"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/Icon"
-import { IconTile } from "@/components/IconTile"
 import { Text } from "@/components/Text"
 import type { CookedLabel } from "@/domain/recipes/cookStats"
 import { useAnnouncement } from "@/hooks/useAnnouncement"
-import { createStyles } from "@/theme/createStyles"
-import { MOTION_DURATION_MS, radius, spacing } from "@/theme/metrics"
+import { MOTION_DURATION_MS, PAGE_MARGIN, radius, spacing } from "@/theme/metrics"
+import { useTheme } from "@/theme/ThemeProvider"
 
 import { LABEL_TONES } from "../LabelBadge"
 
 const VISIBLE_DURATION_MS = 2400
+/** Clears the buttons of the top bar. */
+const TOP_OFFSET = 60
 const LABEL_ICONS = { tried: "restaurant", repertoire: "ribbon", staple: "star" } as const
 const POP_IN = {
   animationName: { from: { opacity: 0, transform: [{ scale: 0.8 }] } },
@@ -30,10 +32,11 @@ interface LabelCelebrationProps {
 /** Shows a newly earned label over the screen for a moment. It blocks no touch. */
 export function LabelCelebration({ label, onEnd }: LabelCelebrationProps): ReactElement {
   const { t } = useTranslation()
-  const styles = useStyles()
+  const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
   const message = t(`recipes.cooked.newLabel.${label}`)
   const tone = LABEL_TONES[label]
+  const { fill, text } = useTheme().tones[tone]
   useAnnouncement(message)
 
   useEffect(() => {
@@ -42,35 +45,40 @@ export function LabelCelebration({ label, onEnd }: LabelCelebrationProps): React
   }, [label, onEnd])
 
   return (
-    <View pointerEvents="none" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Animated.View style={[styles.card, !isMotionReduced && POP_IN]}>
-        <View style={styles.emblem}>
-          <Icon name="sparkles" size={22} color="decoration" />
-          <IconTile icon={LABEL_ICONS[label]} tone={tone} size={76} isRound />
-          <Icon name="sparkles" size={22} color="decoration" />
-        </View>
-        <Text variant="section" isCentered>
+    <Animated.View
+      pointerEvents="none"
+      style={[
+        styles.banner,
+        { top: insets.top + TOP_OFFSET, backgroundColor: fill, borderColor: text },
+        !isMotionReduced && POP_IN,
+      ]}
+    >
+      <Icon name={LABEL_ICONS[label]} tone={tone} size={38} />
+      <View style={styles.texts}>
+        <Text variant="section" style={{ color: text }}>
           {message}
         </Text>
-        <Text variant="caption" isCentered>
+        <Text variant="caption" style={{ color: text }}>
           {t(`recipes.cooked.labelReason.${label}`)}
         </Text>
-      </Animated.View>
-    </View>
+      </View>
+      <Icon name="sparkles" tone={tone} size={24} />
+    </Animated.View>
   )
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  overlay: { alignItems: "center", justifyContent: "center", padding: spacing.xxl },
-  card: {
+const styles = StyleSheet.create({
+  banner: {
+    position: "absolute",
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
+    flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
-    minWidth: 240,
-    padding: spacing.xl,
-    borderWidth: 2,
-    borderColor: colors.decoration,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.surface,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
   },
-  emblem: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginBottom: spacing.sm },
-}))
+  texts: { flex: 1 },
+})

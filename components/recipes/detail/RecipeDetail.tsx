@@ -35,17 +35,17 @@ export function RecipeDetail({ recipe, initialServings }: RecipeDetailProps): Re
   const endCelebration = useCallback(() => setNewLabel(null), [])
   const logCooked = useLogCooked(setNewLabel)
   const servings = chosenServings ?? recipe.baseServings
-  const hasSteps = recipe.steps.length > 0
+  const canCook = recipe.steps.length + recipe.ingredients.length > 0
 
   const footer = (
     <ButtonRow>
       <Button
-        variant={hasSteps ? "secondary" : "primary"}
+        variant={canCook ? "secondary" : "primary"}
         icon="checkmark-circle-outline"
         label={t("recipes.detail.cookedIt")}
         onPress={() => logCooked(recipe)}
       />
-      {hasSteps && (
+      {canCook && (
         <Button
           icon="flame"
           label={t("recipes.detail.startCooking")}

@@ -27,6 +27,14 @@ interface IngredientRowEditorProps extends RowEditorProps {
   onInsertHeading(): void
 }
 
+const CHARACTER_WIDTH = 9
+const MAX_CELL_WIDTH = 112
+
+/** A text input has no intrinsic width, and "160–200" or "tablespoons" needs more than most. */
+function getCellWidth(text: string, minWidth: number): number {
+  return Math.min(Math.max(text.length * CHARACTER_WIDTH + spacing.md, minWidth), MAX_CELL_WIDTH)
+}
+
 export function IngredientRowEditor({
   index,
   number,
@@ -109,7 +117,7 @@ export function IngredientRowEditor({
           scrollEnabled={false}
           returnKeyType="next"
           submitBehavior="submit"
-          style={[styles.name, { flexBasis: 96 * fontScale }]}
+          style={[styles.name, { flexBasis: 120 * fontScale }]}
           onChangeText={changeName}
           onSubmitEditing={onSubmit}
           onBlur={distributeName}
@@ -123,7 +131,11 @@ export function IngredientRowEditor({
             selectTextOnFocus
             returnKeyType="next"
             submitBehavior="submit"
-            style={[styles.amountCell, styles.quantity, { width: 54 * fontScale }]}
+            style={[
+              styles.amountCell,
+              styles.quantity,
+              { width: getCellWidth(quantity.field.value, 54) * fontScale },
+            ]}
             onSubmitEditing={onSubmit}
           />
           <CellInput
@@ -133,7 +145,7 @@ export function IngredientRowEditor({
             autoCapitalize="none"
             returnKeyType="next"
             submitBehavior="submit"
-            style={[styles.amountCell, { width: 66 * fontScale }]}
+            style={[styles.amountCell, { width: getCellWidth(unit.field.value, 66) * fontScale }]}
             onSubmitEditing={onSubmit}
           />
         </View>
@@ -161,7 +173,7 @@ export function IngredientRowEditor({
 const useStyles = createStyles(({ colors, typography }) => ({
   cells: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: spacing.xs },
   name: { flexGrow: 1, flexShrink: 1 },
-  amount: { flexDirection: "row", gap: spacing.xs },
+  amount: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: spacing.xs },
   amountCell: {
     ...typography.label,
     lineHeight: undefined,
@@ -171,5 +183,10 @@ const useStyles = createStyles(({ colors, typography }) => ({
     borderColor: colors.soft,
   },
   quantity: { color: colors.accent },
-  note: { ...typography.caption, paddingVertical: spacing.md, color: colors.secondaryText },
+  note: {
+    ...typography.caption,
+    paddingTop: spacing.xs,
+    textAlignVertical: "top",
+    color: colors.secondaryText,
+  },
 }))

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { useController, useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
 
 import { RowCard } from "@/components/Card"
 import { IconButton } from "@/components/IconButton"
@@ -12,6 +13,7 @@ import {
   type RecipeFormValues,
 } from "@/domain/recipes/recipeFormValues"
 import { useEditorRows } from "@/hooks/recipes/useEditorRows"
+import { spacing } from "@/theme/metrics"
 
 import { ServingsStepper } from "../ServingsStepper"
 import { HeadingRowEditor } from "./HeadingRowEditor"
@@ -36,7 +38,11 @@ export function IngredientsEditor(): ReactElement {
   return (
     <Section
       title={t("recipes.ingredients")}
-      action={<ServingsStepper servings={servings.value} onChange={servings.onChange} />}
+      action={
+        <View style={styles.stepper}>
+          <ServingsStepper servings={servings.value} onChange={servings.onChange} />
+        </View>
+      }
     >
       {rows.fields.length > 0 && (
         <RowCard>
@@ -113,7 +119,7 @@ function PendingIngredientField({ onAdd }: { onAdd(text: string): void }): React
         <IconButton
           icon="add-circle"
           color="accent"
-          size={52}
+          size={48}
           label={t("common.add")}
           isDisabled={value.trim() === ""}
           onPress={() => addText(value)}
@@ -122,3 +128,7 @@ function PendingIngredientField({ onAdd }: { onAdd(text: string): void }): React
     />
   )
 }
+
+const styles = StyleSheet.create({
+  stepper: { marginVertical: spacing.sm },
+})
