@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import type { ColorName } from "@/theme/colors"
 import { spacing } from "@/theme/metrics"
 
@@ -42,17 +43,19 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrow()
   const content = (
     <>
       {icon && <Icon name={icon} size={21} color={color ?? "secondaryText"} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={color} numberOfLines={2}>
+        <Text variant="rowTitle" color={color} numberOfLines={isNarrow ? 4 : 2}>
           {title}
         </Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        {!!value && isNarrow && <Text variant="caption">{value}</Text>}
       </View>
-      {!!value && (
+      {!!value && !isNarrow && (
         <Text variant="caption" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
