@@ -10,7 +10,7 @@ export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? `http://localhost:${PR
 export function findChromium(): string {
   const candidates = (process.env.PATH ?? "")
     .split(path.delimiter)
-    .flatMap((directory) =>
+    .flatMap((directory: string) =>
       ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(directory, name)),
     )
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync)
