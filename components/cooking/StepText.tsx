@@ -28,7 +28,7 @@ export function StepText({ step, onPressDuration }: StepTextProps): ReactElement
             onPress={() => onPressDuration(duration)}
           >
             <Icon name="timer-outline" size={28} color="accent" />
-            {`\u2060\u202f${text}`}
+            {preventBreaks(text)}
           </Text>
         ) : (
           text
@@ -36,6 +36,11 @@ export function StepText({ step, onPressDuration }: StepTextProps): ReactElement
       )}
     </Text>
   )
+}
+
+/** Keeps the icon with the number, and the number with its unit. */
+function preventBreaks(duration: string): string {
+  return `\u2060\u202f${duration.replace(/(\d) /g, "$1\u00a0")}`
 }
 
 const styles = StyleSheet.create({ duration: { textDecorationLine: "underline" } })

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Button } from "@/components/Button"
 import { RowCard } from "@/components/Card"
 import { IconButton } from "@/components/IconButton"
-import { Notice, PermissionNotice } from "@/components/Notice"
 import { Text } from "@/components/Text"
 import { addTimerMinute, pauseTimer, resumeTimer, type Timer } from "@/domain/cooking/timers"
 import { useDevice } from "@/hooks/useDevice"
@@ -18,9 +17,9 @@ import {
   useNotificationPermissionStore,
 } from "@/stores/cooking"
 import { showToast } from "@/stores/toast"
-import { spacing } from "@/theme/metrics"
 
 import { Countdown } from "./Countdown"
+import { HintButton } from "./HintButton"
 import { COOKING_TOUCH_SIZE } from "./metrics"
 
 const MAX_HEIGHT_FRACTION = 0.25
@@ -30,14 +29,16 @@ export function TimerList(): ReactElement | null {
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION
   if (timers.length === 0) return null
   return (
-    <ScrollView style={[styles.scrollView, { maxHeight }]} contentContainerStyle={styles.content}>
-      <RowCard>
-        {timers.map((timer) => (
-          <TimerRow key={timer.id} timer={timer} />
-        ))}
-      </RowCard>
+    <>
+      <ScrollView style={[styles.scrollView, { maxHeight }]}>
+        <RowCard>
+          {timers.map((timer) => (
+            <TimerRow key={timer.id} timer={timer} />
+          ))}
+        </RowCard>
+      </ScrollView>
       <LockedPhoneNotice />
-    </ScrollView>
+    </>
   )
 }
 
@@ -90,27 +91,27 @@ function TimerRow({ timer }: { timer: Timer }): ReactElement {
 
 function LockedPhoneNotice(): ReactElement | null {
   const { t } = useTranslation()
-  const { notifications } = useDevice()
+  const { notifications, system } = useDevice()
   const { permission } = useNotificationPermissionStore()
-  if (permission === "denied") {
-    return <PermissionNotice icon="notifications-off-outline" message={t("cooking.timer.denied")} />
+  if (permission !== "denied" && permission !== "inexact") return null
+
+  function openSetting(): void {
+    if (permission === "denied") void system.openSettings()
+    else void notifications.requestExactDelivery().then(setNotificationPermission)
   }
-  if (permission !== "inexact") return null
-  const allowAlarms = (): void =>
-    void notifications.requestExactDelivery().then(setNotificationPermission)
+
   return (
-    <Notice
-      tone="gold"
-      icon="alarm-outline"
-      message={t("cooking.timer.inexact")}
-      actions={[{ label: t("cooking.timer.allowAlarms"), onPress: allowAlarms }]}
+    <HintButton
+      icon="notifications-off-outline"
+      iconColor="error"
+      text={t(`cooking.timer.${permission}`)}
+      onPress={openSetting}
     />
   )
 }
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  content: { gap: spacing.sm },
   row: { flexDirection: "row", alignItems: "center", paddingVertical: 2 },
   texts: { flex: 1 },
   addMinute: { minHeight: COOKING_TOUCH_SIZE, minWidth: COOKING_TOUCH_SIZE, maxWidth: "30%" },

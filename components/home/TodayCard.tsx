@@ -1,13 +1,15 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 
 import { Button } from "@/components/Button"
 import { Card, RowCard } from "@/components/Card"
 import { Cover } from "@/components/Cover"
 import { Illustration } from "@/components/illustrations/Illustration"
 import { EntryCover } from "@/components/plan/EntryCover"
-import { LogButton, PlanEntryRow } from "@/components/plan/PlanEntryRow"
+import { LogButton } from "@/components/plan/LogButton"
+import { PlanEntryRow } from "@/components/plan/PlanEntryRow"
+import { SyncErrorNotice } from "@/components/sync/SyncErrorNotice"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
 import type { PlanEntry } from "@/domain/records/types"
@@ -19,6 +21,8 @@ import { spacing } from "@/theme/metrics"
 
 const PHOTO_HEIGHT = 150
 const INITIAL_HEIGHT = 104
+/** With less room than this, in units of the text size, the buttons move to their own line. */
+const TEXT_MIN_WIDTH = 104
 
 export function TodayCard(): ReactElement {
   const [mainEntry, ...otherEntries] = useTodayEntries()
@@ -36,6 +40,7 @@ export function TodayCard(): ReactElement {
 function MainEntry({ entry }: { entry: PlanEntry }): ReactElement {
   const { t } = useTranslation()
   const openPlan = useOpenPlan()
+  const { fontScale } = useWindowDimensions()
   const model = usePlanEntry(entry)
   const { title, caption, recipe } = model
   const photoUrl = recipe?.photoUrls[0]
@@ -56,7 +61,7 @@ function MainEntry({ entry }: { entry: PlanEntry }): ReactElement {
         {!recipe && <EntryCover type={entry.type} title={title} />}
         <Touchable
           label={[t("home.today.title"), title, caption].filter(Boolean).join(", ")}
-          style={styles.texts}
+          style={[styles.texts, { flexBasis: TEXT_MIN_WIDTH * fontScale }]}
           onPress={() => openPlan(entry.groupId, { section: "calendar" })}
         >
           <Text variant="overline" color="accent">
@@ -81,6 +86,7 @@ function MainEntry({ entry }: { entry: PlanEntry }): ReactElement {
           )}
         </View>
       </View>
+      <SyncErrorNotice collection="plan_entries" recordId={entry.id} />
     </View>
   )
 }
@@ -122,12 +128,12 @@ const styles = StyleSheet.create({
   texts: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
+    flexBasis: TEXT_MIN_WIDTH,
     minHeight: 44,
     justifyContent: "center",
     gap: 1,
   },
-  actions: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   cook: { paddingHorizontal: spacing.lg },
   plan: { alignSelf: "flex-start", marginTop: spacing.sm },
 })

@@ -6,9 +6,11 @@ import { IconButton } from "@/components/IconButton"
 import { ListRow } from "@/components/ListRow"
 import { SyncErrorNotice } from "@/components/sync/SyncErrorNotice"
 import type { PlanEntry } from "@/domain/records/types"
-import { type PlanEntryModel, usePlanEntry } from "@/hooks/plan/usePlanEntry"
+import { usePlanEntry } from "@/hooks/plan/usePlanEntry"
+import { spacing } from "@/theme/metrics"
 
 import { EntryCover } from "./EntryCover"
+import { LogButton } from "./LogButton"
 import { MoveEntrySheet } from "./MoveEntrySheet"
 
 export function PlanEntryRow({ entry }: { entry: PlanEntry }): ReactElement {
@@ -44,17 +46,11 @@ export function PlanEntryRow({ entry }: { entry: PlanEntry }): ReactElement {
   )
 }
 
-export function LogButton({ model }: { model: PlanEntryModel }): ReactElement {
-  const { t } = useTranslation()
-  const { title, isLogged } = model
-  return (
-    <IconButton
-      icon={isLogged ? "checkmark-circle" : "checkmark-circle-outline"}
-      color={isLogged ? "success" : "accent"}
-      label={t(isLogged ? "plan.entry.viewMeal" : "plan.entry.log", { title })}
-      onPress={model.logOrOpenMeal}
-    />
-  )
-}
-
-const styles = StyleSheet.create({ actions: { flexDirection: "row", marginRight: -4 } })
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.xs,
+  },
+})

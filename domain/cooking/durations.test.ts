@@ -21,6 +21,7 @@ test.each([
   ["Rest 1/2 hour", "1/2 hour", 1800],
   ["Rest 1.5 hours", "1.5 hours", 5400],
   ["Chill for half an hour", "half an hour", 1800],
+  ["Let sit a half hour", "a half hour", 1800],
   ["Chill for an hour and a half", "an hour and a half", 5400],
   ["Chill for two and a half hours", "two and a half hours", 9000],
   ["Cook twenty-five minutes", "twenty-five minutes", 1500],

@@ -26,7 +26,7 @@ const FILLER = "(?: (?:more|additional|extra|further))?"
 
 /** One amount with its unit: "10–12 minutes", "an hour and a half", "1時間半". */
 const TERM = new RegExp(
-  `(\\bhalf an? |\\b(?:a )?quarter of an |\\ban? |${NUMBER_PATTERN})(${HALF})?(${RANGE_END})?` +
+  `(\\bhalf an? |\\b(?:a )?half(?=[ -]h)|\\b(?:a )?quarter of an |\\ban? |${NUMBER_PATTERN})(${HALF})?(${RANGE_END})?` +
     `${FILLER}(?:${SPACE}|-)(${UNIT})(${HALF}|半(?!分))?`,
   "gi",
 )
@@ -102,7 +102,7 @@ function isDuration(text: string, start: number, source: string): boolean {
 }
 
 function parseAmount(amount: string): number {
-  if (/^half/i.test(amount)) return 0.5
+  if (/half/i.test(amount)) return 0.5
   if (/quarter/i.test(amount)) return 0.25
   return /^an? $/i.test(amount) ? 1 : parseSpokenNumber(amount)
 }

@@ -25,12 +25,15 @@ test("an eating-out entry is logged with its restaurant", () => {
 
 test.each([
   [entry, { recipeId: "stew" }, true],
+  [{ ...entry, date: "2027-03-12" }, { recipeId: "stew" }, true],
   [entry, { recipeId: "stew", date: "2027-03-09" }, false],
   [{ ...entry, type: "text", recipeId: null }, { title: "stew " }, true],
   [{ ...entry, type: "eatOut", recipeId: null, text: "" }, { kind: "out" }, true],
   [{ ...entry, type: "eatOut", recipeId: null, text: "" }, { kind: "home" }, false],
 ])("entry %j is logged by meal %j: %s", (planEntry, mealFields, isLogged) => {
-  expect(findLoggedMeal(planEntry, [{ ...meal, ...mealFields }]) !== undefined).toBe(isLogged)
+  expect(findLoggedMeal(planEntry, [{ ...meal, ...mealFields }], "2027-03-10") !== undefined).toBe(
+    isLogged,
+  )
 })
 
 test.each([

@@ -18,13 +18,17 @@ export function sortByCreation<T extends { createdAt: string }>(records: readonl
 }
 
 /** An entry that is eaten ahead of its day is logged today. */
+function getMealDate(entry: PlanEntry, today: CalendarDate): CalendarDate {
+  return entry.date < today ? entry.date : today
+}
+
 export function createMealFields(
   entry: PlanEntry,
   today: CalendarDate,
 ): NewRecordFields<"meal_records"> {
   const isOut = entry.type === "eatOut"
   return {
-    date: entry.date < today ? entry.date : today,
+    date: getMealDate(entry, today),
     kind: isOut ? "out" : "home",
     recipeId: entry.recipeId,
     title: entry.text,
@@ -36,10 +40,12 @@ export function createMealFields(
 export function findLoggedMeal(
   entry: PlanEntry,
   meals: readonly MealRecord[],
+  today: CalendarDate,
 ): MealRecord | undefined {
+  const date = getMealDate(entry, today)
   const name = normalizeName(entry.text)
   return meals.find((meal) => {
-    if (meal.date !== entry.date) return false
+    if (meal.date !== date) return false
     if (entry.recipeId !== null) return meal.recipeId === entry.recipeId
     if (entry.type !== "eatOut") return normalizeName(meal.title) === name
     const names = [meal.title, meal.restaurantName ?? ""].map(normalizeName)

@@ -41,6 +41,15 @@ test("each pasted line is an item", () => {
 })
 
 test.each([
+  ["milk, eggs, bread", ["milk", "eggs", "bread"]],
+  ["卵、牛乳", ["卵", "牛乳"]],
+  ["salt, to taste", ["salt"]],
+  ["1 can tomatoes, Italian", ["tomatoes"]],
+])("the line %s names %j", (line, names) => {
+  expect(parseItems(line).items.map(({ name }) => name)).toEqual(names)
+})
+
+test.each([
   ["tooManyLines", "egg\n".repeat(201)],
   ["lineTooLong", "a".repeat(800)],
 ])("input over a limit gives the error %s", (error, text) => {

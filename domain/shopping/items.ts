@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@/domain/dates/calendarDate"
+import { ADVERB, CLAUSE_START, PREPARATION, SIZE } from "@/domain/ingredients/englishWords"
 import { formatIngredientLine } from "@/domain/ingredients/formatAmount"
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import { scaleIngredient } from "@/domain/ingredients/scaleIngredient"
@@ -23,9 +24,13 @@ export interface WeekShopping {
   hasAlreadyAddedEntries: boolean
 }
 
-/** Reads one item per line of typed or pasted text. */
+/** What follows a comma in "salt, to taste" or "onion, finely chopped". */
+const REMARK = new RegExp(`^\\s*(?:${[CLAUSE_START, ADVERB, PREPARATION, SIZE].join("|")})\\b`, "i")
+
+/** Reads typed or pasted text: one item per line, or several in a line such as "milk, eggs". */
 export function parseItems(text: string): ParsedItems {
-  const items = parseIngredientLines(text.split(/[\r\n\u2028\u2029]+/)).map(toItemContent)
+  const lines = text.split(/[\r\n\u2028\u2029]+/).flatMap(splitEnumeration)
+  const items = parseIngredientLines(lines).map(toItemContent)
   if (items.length > LIMITS.ingredientCount) return { error: "tooManyLines" }
   if (items.some(isTooLong)) return { error: "lineTooLong" }
   if (items.some((item) => (item.quantityMax ?? item.quantity ?? 0) > LIMITS.quantity)) {
@@ -110,6 +115,14 @@ export function formatShoppingList(
       return [`${getTitle(section)}:`, ...lines].join("\n")
     })
     .join("\n\n")
+}
+
+/** In a bulleted line, or one with a number or a bracket, a comma starts a note instead. */
+function splitEnumeration(line: string): string[] {
+  const names = line.split(/[,、，]/)
+  const isEnumeration =
+    !/^\s*[-*•・]|[\p{N}(（]/u.test(line) && !names.slice(1).some((name) => REMARK.test(name))
+  return isEnumeration ? names : [line]
 }
 
 function toItemContent({ name, quantity, quantityMax, unit, note }: ItemContent): ItemContent {

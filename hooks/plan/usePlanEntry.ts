@@ -36,7 +36,7 @@ export function usePlanEntry(entry: PlanEntry): PlanEntryModel {
   const logMeal = useLogMeal()
   const today = useToday()
   const meals = useRecords("meal_records")
-  const loggedMeal = useMemo(() => findLoggedMeal(entry, meals), [entry, meals])
+  const loggedMeal = useMemo(() => findLoggedMeal(entry, meals, today), [entry, meals, today])
   const { recipe, status } = useVisibleRecipe(entry.recipeId)
   const authorCaption = useAuthorCaption([entry])
   const title = recipe?.title ?? (entry.text || t(`plan.types.${entry.type}`))

@@ -15,7 +15,7 @@ export const home = {
   },
   welcome: {
     title: "Welcome to Okawari",
-    message: "A journal of what you cook and eat. No account needed.",
+    message: "Your journal of what you cook, eat and want to make again.",
   },
   checklist: {
     title: "Get started",
@@ -28,7 +28,7 @@ export const home = {
   },
   stale: {
     title: "It’s been a while",
-    caption: "Recipes you haven’t cooked for 60 days or more.",
+    caption: "Last cooked 60 or more days ago.",
     lastCooked: "Last cooked {{ago}}",
     emptyTitle: "Nothing has been forgotten",
     emptyMessage: "Recipes you haven’t cooked for 60 days will appear here.",

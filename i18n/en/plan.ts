@@ -32,6 +32,8 @@ export const plan = {
   entry: {
     options: "Options for {{title}}",
     log: "Log {{title}} as eaten",
+    ateIt: "Ate it",
+    eaten: "Eaten",
     logAction: "Log as eaten",
     viewMeal: "{{title}} is logged. View the meal",
     cook: "Start cooking",

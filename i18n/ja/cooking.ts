@@ -56,9 +56,8 @@ export const cooking: Translation<"cooking"> = {
     stop: "止める",
     stopLabel: "{{name}}を止める",
     channel: "料理タイマー",
-    denied: "通知がオフのため、画面ロック中は鳴りません。",
-    inexact: "アラームを許可しないと、画面ロック中は遅れて鳴ることがあります。",
-    allowAlarms: "アラームを許可",
+    denied: "通知がオフのため、画面ロック中は鳴りません。タップで設定を開きます。",
+    inexact: "画面ロック中は遅れて鳴ることがあります。タップでアラームを許可できます。",
   },
   voice: {
     listening: "「次へ」「戻る」「もう一回」「タイマー5分」",

@@ -17,7 +17,7 @@ export const home: Translation<"home"> = {
   },
   welcome: {
     title: "Okawariへようこそ",
-    message: "作ったもの、食べたものの記録帳。登録なしで使えます。",
+    message: "作ったもの、食べたものの記録帳です。",
   },
   checklist: {
     title: "はじめてみましょう",

@@ -34,6 +34,8 @@ export const plan: Translation<"plan"> = {
   entry: {
     options: "{{title}}の操作",
     log: "{{title}}を食べた記録にする",
+    ateIt: "食べた",
+    eaten: "記録済み",
     logAction: "食べた記録にする",
     viewMeal: "{{title}}は記録済み。記録を見る",
     cook: "料理をはじめる",
