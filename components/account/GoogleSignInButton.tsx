@@ -5,7 +5,7 @@ import { View } from "react-native"
 import { Button } from "@/components/Button"
 import { Notice } from "@/components/Notice"
 import { Text } from "@/components/Text"
-import { useGoogleClientId, useGoogleSignIn } from "@/hooks/queries/useGoogleSignIn"
+import { useGoogleClientId, useRequestGoogleSession } from "@/hooks/queries/useGoogleSession"
 import type { Session } from "@/services/account/AccountService"
 import { ApiError } from "@/services/api/ApiError"
 import { getErrorMessage } from "@/services/api/getErrorMessage"
@@ -21,7 +21,7 @@ export function GoogleSignInButton({ onSession }: GoogleSignInButtonProps): Reac
   const { t } = useTranslation()
   const styles = useStyles()
   const clientId = useGoogleClientId()
-  const { mutate: signIn, isPending, error } = useGoogleSignIn()
+  const { mutate: signIn, isPending, error } = useRequestGoogleSession()
   if (clientId === null) return null
   return (
     <View style={styles.container}>

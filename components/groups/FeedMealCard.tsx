@@ -6,6 +6,7 @@ import { Avatar } from "@/components/Avatar"
 import { Badge } from "@/components/Badge"
 import { Card } from "@/components/Card"
 import { Cover } from "@/components/Cover"
+import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
 import { ListRow } from "@/components/ListRow"
 import { Text } from "@/components/Text"
@@ -75,9 +76,7 @@ export function FeedMealCard({ meal }: { meal: SharedMeal }): ReactElement {
         title={title}
         subtitle={`${byline} · ${formatDay(meal.date)}`}
         leading={<Avatar name={authorName} />}
-        trailing={
-          !isOwn && recipeId && <Badge tone="rose" icon="book" label={t("groups.feed.recipe")} />
-        }
+        trailing={!isOwn && recipeId && <Icon name="book-outline" color="accent" />}
         hasChevron={isOwn}
         action={
           !isOwn && (

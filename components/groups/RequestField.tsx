@@ -2,12 +2,14 @@ import { yupResolver } from "@hookform/resolvers/yup"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
 
 import { Button } from "@/components/Button"
 import { FormTextField } from "@/components/FormTextField"
 import { useRequestDish } from "@/hooks/queries/useDishRequests"
 import { useIsOffline } from "@/hooks/useIsOffline"
 import { getErrorMessage } from "@/services/api/getErrorMessage"
+import { spacing } from "@/theme/metrics"
 import { createDishRequestSchema } from "@/validators/groups"
 
 export function RequestField({ groupId }: { groupId: string }): ReactElement {
@@ -40,9 +42,12 @@ export function RequestField({ groupId }: { groupId: string }): ReactElement {
           size="small"
           label={t("groups.requests.submit")}
           isDisabled={isOffline || request.isPending}
+          style={styles.button}
           onPress={() => void submit()}
         />
       }
     />
   )
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } })

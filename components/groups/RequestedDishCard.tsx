@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { Button } from "@/components/Button"
 import { ButtonRow } from "@/components/ButtonRow"
@@ -13,14 +13,12 @@ import { useDishActions } from "@/hooks/groups/useDishActions"
 import { useMemberName } from "@/hooks/groups/useMemberName"
 import type { DishWithRecipe } from "@/hooks/groups/useRequestedDishes"
 import { useDateFormat } from "@/hooks/useDateFormat"
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { useIsOffline } from "@/hooks/useIsOffline"
 import { createStyles } from "@/theme/createStyles"
 import { spacing } from "@/theme/metrics"
 
 import { AvatarStack } from "./AvatarStack"
-
-/** Below this width, in points at the default text size, a button does not fit beside the name. */
-const MIN_COMPACT_WIDTH = 340
 
 interface RequestedDishCardProps {
   groupId: string
@@ -39,13 +37,13 @@ function describeOverlap(names: string[], isOwn: boolean, t: TFunction): string 
 export function RequestedDishCard({ groupId, dish }: RequestedDishCardProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = useIsNarrow()
   const { formatTimeAgo } = useDateFormat()
   const isOffline = useIsOffline()
   const actions = useDishActions(groupId, dish)
   const names = dish.otherUserIds.map(useMemberName())
   const isOwn = dish.ownRequestId !== null
-  const isCompact = !dish.isOverlap && width / fontScale >= MIN_COMPACT_WIDTH
+  const isCompact = !dish.isOverlap && !isNarrow
   const caption = dish.isOverlap
     ? describeOverlap(names, isOwn, t)
     : `${names[0] ?? t("groups.members.you")} · ${formatTimeAgo(dish.lastRequestedAt)}`

@@ -1,6 +1,12 @@
 import * as fc from "fast-check"
 
-import { formatInviteCode, isCompleteInviteCode, normalizeInviteCode } from "./inviteCode"
+import {
+  formatInviteCode,
+  isCompleteInviteCode,
+  normalizeInviteCode,
+  getInvitePath,
+  parseInviteLink,
+} from "./inviteCode"
 
 it.each([
   "abcd2345",
@@ -25,4 +31,12 @@ it("reads back every code that it formats", () => {
     }),
     { seed: 1 },
   )
+})
+
+it("reads the code of a link that it created", () => {
+  expect(parseInviteLink(`okawari://${getInvitePath("ABCD2345")}`)).toBe("ABCD2345")
+})
+
+it("ignores a link that is not an invite", () => {
+  expect(parseInviteLink("app.okawari:/oauthredirect?code=ABCD2345")).toBeNull()
 })

@@ -1,4 +1,4 @@
-export const INVITE_CODE_LENGTH = 8
+const INVITE_CODE_LENGTH = 8
 
 const CODE_IN_LINK = /\/join\/([a-z0-9]{8})(?![a-z0-9])/i
 const SEPARATORS = /[\s\p{Pd}\p{Cf}ー]/gu

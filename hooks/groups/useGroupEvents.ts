@@ -1,5 +1,5 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query"
-import { useEffect } from "react"
+import { useEffect, useRef } from "react"
 
 import { dishRequestKeys } from "@/hooks/queries/useDishRequests"
 import { groupKeys, useGroupsQuery } from "@/hooks/queries/useGroups"
@@ -27,15 +27,21 @@ const STALE_KEYS_BY_EVENT: Record<string, (groupId: string) => QueryKey[]> = {
 
 /** Keeps the cached group data current. The app mounts it once. */
 export function useGroupEvents(): void {
-  const { queryClient, realtime } = useServices()
+  const { device, queryClient, realtime } = useServices()
   const groups = useGroupsQuery(POLL_INTERVAL_MS).data
+  const previousGroupIds = useRef<string[]>([])
 
   useEffect(() => subscribeToGroupEvents(realtime, queryClient), [realtime, queryClient])
 
   useEffect(() => {
     const groupIds = groups?.map(({ id }) => id)
-    if (groupIds) dropDataOfOtherGroups(queryClient, groupIds)
-  }, [groups, queryClient])
+    if (!groupIds) return
+    dropDataOfOtherGroups(queryClient, groupIds)
+    // The photo cache cannot be cleared per group.
+    const hasLostGroup = previousGroupIds.current.some((id) => !groupIds.includes(id))
+    if (hasLostGroup) void device.mediaFiles.clearDownloads()
+    previousGroupIds.current = groupIds
+  }, [device, groups, queryClient])
 }
 
 function subscribeToGroupEvents(realtime: Realtime, queryClient: QueryClient): () => void {

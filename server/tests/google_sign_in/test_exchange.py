@@ -9,21 +9,11 @@ from dev.identity_provider import LOCAL_CLIENT_ID, CertificateResponse, LocalIde
 from okawari.google_sign_in import transport
 
 
-@pytest.fixture(scope="module")
-def identity_provider():
-    return LocalIdentityProvider()
-
-
 @pytest.fixture
 def settings(settings):
     return settings.model_copy(
         update={"google_ios_client_id": LOCAL_CLIENT_ID, "google_android_client_id": None}
     )
-
-
-@pytest.fixture
-def adapters(adapters, identity_provider):
-    return replace(adapters, google_transport=identity_provider)
 
 
 @pytest.fixture

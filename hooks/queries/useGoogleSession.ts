@@ -17,7 +17,7 @@ export function useGoogleClientId(): string | null {
 }
 
 /** Takes the client id. The result is null when the user cancels on Google's page. */
-export function useGoogleSignIn(): UseMutationResult<Session | null, Error, string> {
+export function useRequestGoogleSession(): UseMutationResult<Session | null, Error, string> {
   const { api, device } = useServices()
   return useMutation({
     async mutationFn(clientId: string) {
