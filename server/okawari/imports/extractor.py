@@ -45,12 +45,10 @@ class WorkerPhotoExtractor:
         ) as redis:
             await self._require_worker(redis)
             try:
-                await (
-                    redis.pipeline()
-                    .rpush(keys.images, *images)
-                    .expire(keys.images, JOB_EXPIRY_SECONDS)
-                    .execute()
-                )
+                pipeline = redis.pipeline()
+                pipeline.rpush(keys.images, *images)
+                pipeline.expire(keys.images, JOB_EXPIRY_SECONDS)
+                await pipeline.execute()
                 await self._task_queue.enqueue(EXTRACT_RECIPE_TASK, job_id)
                 result = await self._wait_for_result(redis, keys)
             finally:

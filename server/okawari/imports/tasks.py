@@ -43,9 +43,10 @@ def run_job(settings: Settings, job_id: str) -> None:
         except Exception:
             logger.exception("Extraction job %s failed", job_id)
             result = JobResult(has_failed=True)
-        redis.pipeline().rpush(keys.result, result.model_dump_json()).expire(
-            keys.result, JOB_EXPIRY_SECONDS
-        ).execute()
+        pipeline = redis.pipeline()
+        pipeline.rpush(keys.result, result.model_dump_json())
+        pipeline.expire(keys.result, JOB_EXPIRY_SECONDS)
+        pipeline.execute()
 
 
 def send_heartbeats(settings: Settings, stop_event: threading.Event) -> None:

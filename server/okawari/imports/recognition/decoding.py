@@ -10,12 +10,14 @@ import numpy as np
 from okawari.imports.recognition.engine import Probabilities
 from okawari.imports.recognition.language_model import CONTEXT_LENGTH, LINE_START, LanguageModel
 
-BEAM_WIDTH = 16
+BEAM_WIDTH = 12
 CANDIDATE_COUNT = 8
-MIN_CANDIDATE_PROBABILITY = 0.001
-LANGUAGE_MODEL_WEIGHT = 0.6
+MIN_CANDIDATE_PROBABILITY = 0.0002
+LANGUAGE_MODEL_WEIGHT = 0.85
 # Offsets the language model's cost per character, which would otherwise favour short text.
-CHARACTER_BONUS = 1.0
+CHARACTER_BONUS = 1.5
+# The model knows only the usual amounts, and must not delete the digits of another.
+MIN_DIGIT_LOG_PROBABILITY = -2.5
 
 
 @dataclass(frozen=True)
@@ -47,21 +49,33 @@ class BeamDecoder:
         self._columns = [
             index
             for index, character in enumerate(characters)
-            if character < "\u0180" or character in "⅓⅔⅛⅜–—’“”•"
+            if character < "\u0180" or character in "⅓⅔⅛∛–—’“”•…"
         ]
-        self._characters = [characters[index] for index in self._columns]
+        self.characters = [characters[index] for index in self._columns]
         self._model = LanguageModel()
 
-    def decode(self, probabilities: Probabilities) -> dict[str, float]:
+    def select_columns(self, probabilities: Probabilities) -> Probabilities:
+        """Keep the columns of `characters`, as `decode` expects."""
+        return probabilities[:, self._columns]
+
+    def decode(self, views: list[Probabilities]) -> str:
+        """Return the text with the highest total probability over several views of one line."""
+        totals: dict[str, float] = defaultdict(lambda: -math.inf)
+        for view in views:
+            for text, score in self._search(view).items():
+                totals[text] = float(np.logaddexp(totals[text], score))
+        return max(totals, key=totals.__getitem__)
+
+    def _search(self, probabilities: Probabilities) -> dict[str, float]:
         """Return the likeliest texts with their log scores."""
         # Each prefix has two weights: of the paths that end in a blank, and of the others.
         beams: dict[str, list[float]] = {"": [1.0, 0.0]}
         log_scale = 0.0
-        for row in probabilities[:, self._columns]:
+        for row in probabilities:
             best_indexes = np.argsort(-row)[:CANDIDATE_COUNT]
             threshold = min(MIN_CANDIDATE_PROBABILITY, row[best_indexes[0]])
             candidates = [
-                (self._characters[index], max(float(row[index]), 1e-9))
+                (self.characters[index], max(float(row[index]), 1e-9))
                 for index in best_indexes
                 if row[index] >= threshold
             ]
@@ -100,4 +114,6 @@ class BeamDecoder:
     def _weigh(self, text: str, character: str) -> float:
         context = (LINE_START + text)[-CONTEXT_LENGTH:].lower()
         log_probability = self._model.score_character(context, character.lower())
+        if character.isnumeric() and not context[-1].isalpha():
+            log_probability = max(log_probability, MIN_DIGIT_LOG_PROBABILITY)
         return math.exp(LANGUAGE_MODEL_WEIGHT * log_probability + CHARACTER_BONUS)

@@ -1,12 +1,14 @@
-"""The two PP-OCRv6 networks of the RapidOCR wheel. Their paths are explicit, so nothing downloads."""
+"""The two PP-OCRv6 networks of the RapidOCR wheel. Explicit paths prevent any download."""
 
 from importlib.resources import files
+from typing import cast
 
 import cv2
 import numpy as np
 from numpy.typing import NDArray
 from onnxruntime import InferenceSession, SessionOptions
 from rapidocr import RapidOCR
+from rapidocr.ch_ppocr_det import TextDetOutput
 
 # Height by width by 3, in OpenCV's blue, green, red order.
 Pixels = NDArray[np.uint8]
@@ -18,6 +20,8 @@ Probabilities = NDArray[np.float32]
 MODEL_DIRECTORY = files("rapidocr") / "models"
 THREAD_COUNT = 2
 LINE_HEIGHT = 48
+# The network was trained on lines padded with zeros to at least this width.
+MIN_LINE_WIDTH = 320
 MAX_LINE_WIDTH = 2400
 
 
@@ -42,6 +46,8 @@ class Engine:
         )
         options = SessionOptions()
         options.intra_op_num_threads = THREAD_COUNT
+        # A spinning thread would take a core from the detector and from decoding.
+        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
         self._reader = InferenceSession(str(MODEL_DIRECTORY / "PP-OCRv6_rec_small.onnx"), options)
         alphabet = self._reader.get_modelmeta().custom_metadata_map["character"].splitlines()
         self.characters: list[str] = ["", *alphabet, " "]
@@ -51,7 +57,8 @@ class Engine:
         height, width = image.shape[:2]
         size = (max(round(width * scale), 32), max(round(height * scale), 32))
         interpolation = cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC
-        boxes = self._detector(cv2.resize(image, size, interpolation=interpolation)).boxes
+        resized = cv2.resize(image, size, interpolation=interpolation)
+        boxes = cast(TextDetOutput, self._detector(resized)).boxes
         factors = np.array([width / size[0], height / size[1]])
         return [] if boxes is None else [(box * factors).astype(np.float32) for box in boxes]
 
@@ -60,7 +67,6 @@ class Engine:
         scaled_width = int(np.clip(width / height * LINE_HEIGHT * width_scale, 16, MAX_LINE_WIDTH))
         resized = cv2.resize(line_image, (scaled_width, LINE_HEIGHT), interpolation=cv2.INTER_AREA)
         normalized = resized.astype(np.float32).transpose(2, 0, 1) / 127.5 - 1
-        # The network was trained on lines padded with zeros to at least 320 pixels.
-        padded = np.pad(normalized, ((0, 0), (0, 0), (0, max(320 - scaled_width, 16))))
+        padded = np.pad(normalized, ((0, 0), (0, 0), (0, max(MIN_LINE_WIDTH - scaled_width, 16))))
         (batch,) = self._reader.run(None, {self._reader.get_inputs()[0].name: padded[np.newaxis]})
         return np.asarray(batch[0], dtype=np.float32)

@@ -14,6 +14,7 @@ TARGET_TEXT_HEIGHT = 36
 MAX_DETECTION_PIXEL_COUNT = 1_300_000
 MAX_DETECTION_SIDE = 1900
 ORIENTATION_SAMPLE_COUNT = 4
+ORIENTATION_SAMPLE_WIDTH_IN_HEIGHTS = 7
 
 
 def measure_quad(quad: Quad) -> tuple[float, float]:
@@ -82,6 +83,7 @@ def is_upside_down(engine: Engine, image: Pixels, quads: list[Quad], angle: floa
     for quad in longest_quads[:ORIENTATION_SAMPLE_COUNT]:
         is_forward = (quad[1] - quad[0]) @ direction > 0
         line_image = crop_quad(image, quad if is_forward else np.roll(quad, 2, axis=0))
+        line_image = line_image[:, : ORIENTATION_SAMPLE_WIDTH_IN_HEIGHTS * line_image.shape[0]]
         balance += measure_legibility(engine, line_image)
         balance -= measure_legibility(engine, np.ascontiguousarray(line_image[::-1, ::-1]))
     return balance < 0

@@ -9,6 +9,7 @@ import numpy as np
 
 from okawari.imports.recognition.engine import Quad
 from okawari.imports.structuring.line_kinds import JAPANESE_AMOUNT, UNIT, Kind, classify_line
+from okawari.imports.structuring.lines import Marker, create_line
 from okawari.imports.structuring.words import contains_food, is_japanese, normalize_text
 from okawari.imports.vocabulary import JAPANESE, create_alternation
 
@@ -33,6 +34,7 @@ MIN_SLOPE_SAMPLE_COUNT = 4
 MAX_ROW_OFFSET = 0.45
 MAX_WORD_GAP = 0.8
 MAX_COLUMN_OVERLAP = 0.3
+MAX_LINE_PITCH = 1.6
 MIN_BLOCK_PITCH = 1.9
 
 
@@ -73,7 +75,7 @@ def belong_together(left: Box, right: Box, column_starts: list[float]) -> bool:
         return False
     left_kind, right_kind = classify_line(left.text), classify_line(right.text)
     if is_amount_only(left.text):
-        return gap < 8 and not is_amount_only(right.text) or gap < MAX_WORD_GAP
+        return (gap < 8 and not is_amount_only(right.text)) or gap < MAX_WORD_GAP
     if is_amount_only(right.text) and left_kind is Kind.FRAGMENT:
         return (
             is_japanese(left.text)
@@ -145,12 +147,16 @@ def find_section_end(bands: list[list[Box]], start: int) -> int:
     while end < len(bands) and find_gutter(section + bands[end]) is not None:
         section += bands[end]
         end += 1
-    # A heading under both columns can be narrow enough to fit under the left one.
+    # A heading or step under both columns can be narrow enough to fit under the left one.
     last_shared = max(index for index in range(start, end) if len(bands[index]) > 1)
+    right_kinds = [classify_line(band[-1].text) for band in bands[start:end] if len(band) > 1]
+    is_right_a_list = 2 * right_kinds.count(Kind.MEASURED) > len(right_kinds)
     for index in range(last_shared + 1, end):
         box, previous = bands[index][0], bands[index - 1][-1]
         is_set_apart = box.middle - previous.middle > MIN_BLOCK_PITCH * box.height
-        if is_set_apart or classify_line(box.text) is Kind.STEPS_HEADING:
+        line = create_line(box.text)
+        is_step = line.marker is Marker.NUMBER or line.kind is Kind.INSTRUCTION
+        if is_set_apart or line.kind is Kind.STEPS_HEADING or (is_step and is_right_a_list):
             return index
     return end
 
@@ -183,4 +189,6 @@ def measure_line_pitch(columns: list[list[Box]]) -> float:
     pitches = [
         below.middle - above.middle for column in columns for above, below in pairwise(column)
     ]
-    return median(pitches) if pitches else columns[0][0].height
+    height = median(box.height for column in columns for box in column)
+    # On a page of few lines, the median can be the distance between blocks.
+    return min(median(pitches or [height]), MAX_LINE_PITCH * height)

@@ -10,9 +10,16 @@ from okawari.imports.structuring.lines import (
     UNFINISHED_END,
     Line,
     Marker,
+    continues_parenthesis,
     create_line,
 )
-from okawari.imports.structuring.words import contains_food, is_japanese, join_text, split_words
+from okawari.imports.structuring.words import (
+    COMPOUND_HEADS,
+    contains_food,
+    is_japanese,
+    join_text,
+    split_words,
+)
 from okawari.imports.vocabulary import ENGLISH
 
 MIN_BLOCK_GAP_IN_PITCHES = 1.45
@@ -50,6 +57,8 @@ def join_wrapped_lines(columns: list[list[Box]]) -> list[Line]:
 
 def is_wrapped(current: Line, line: Line, first_box: Box, column: list[Box], index: int) -> bool:
     """Return whether `line`, at `index` of `column`, continues `current` from `first_box`."""
+    if line.marker is Marker.NONE and continues_parenthesis(current.text, line.text):
+        return True
     if (
         line.marker is not Marker.NONE
         or line.kind in HEADING_KINDS
@@ -95,16 +104,25 @@ def continues_paragraph(current: Line, line: Line, *, is_full: bool) -> bool:
 
 
 def continues_ingredient(current: Line, line: Line, *, is_full: bool, is_indented: bool) -> bool:
-    if current.text.count("(") > current.text.count(")") and ")" in line.text:
-        return True
+    if is_japanese(line.text):
+        return is_full and is_indented and line.kind is not Kind.MEASURED
     words = split_words(line.text)
     is_unfinished = UNFINISHED_END.search(current.text[-10:].lower()) is not None
+    if line.text.startswith("(") and current.kind is Kind.MEASURED:
+        return True
     if line.kind is Kind.MEASURED:
         return is_unfinished and not contains_food(line.text) and not line.is_doubtful
-    if line.kind in (Kind.METADATA, Kind.SUBHEADING) or is_japanese(line.text) or not words:
+    if line.kind in (Kind.METADATA, Kind.SUBHEADING) or not words:
         return False
-    if is_unfinished or line.text.startswith("("):
+    if is_unfinished:
         return line.kind is not Kind.INSTRUCTION or line.text[0].islower()
+    if (
+        is_full
+        and line.text[0].islower()
+        and not line.is_doubtful
+        and splits_name(current.text, words[0])
+    ):
+        return True
     if current.kind is Kind.FRAGMENT:
         # A title can wrap, but a list of ingredients without amounts does not.
         is_title = current.starts_block and current.text.isupper() and line.text.isupper()
@@ -116,8 +134,14 @@ def continues_ingredient(current: Line, line: Line, *, is_full: bool, is_indente
         return True
     if not contains_food(line.text):
         return is_full or is_indented or words[0] in ENGLISH["descriptors"]
-    is_cut_short = (
-        split_words(current.text)[-1] in ENGLISH["varieties"] | ENGLISH["descriptors"]
-        and "," not in current.text
-    )
-    return is_full and (is_indented or is_cut_short)
+    return is_full and is_indented
+
+
+def splits_name(text: str, next_word: str) -> bool:
+    """Recognize a line break inside a name: "ground / pepper", "cider / vinegar"."""
+    last_word = "".join(split_words(text)[-1:])
+    if last_word in ENGLISH["varieties"] or last_word == "other":
+        return True
+    if last_word in ENGLISH["descriptors"]:
+        return "," not in text
+    return next_word in COMPOUND_HEADS and last_word not in ENGLISH["standalone_foods"]

@@ -2,9 +2,10 @@
 
 import re
 
-from okawari.imports.structuring.english_numbers import DIGITS, convert_numbers
+from okawari.imports.structuring.english_numbers import DIGITS, UNIT, convert_numbers
 from okawari.imports.structuring.mentions import Mention
 from okawari.imports.structuring.words import (
+    COMPOUND_HEADS,
     FOOD_SUFFIXES,
     FOODS,
     KITCHEN_NOUNS,
@@ -20,6 +21,14 @@ from okawari.imports.vocabulary import ENGLISH, create_alternation
 NUMBER = re.compile(rf"(?:{DIGITS})(?:-\d{{1,5}})?")
 PHRASE = create_alternation(entry for entry in FOODS | ENGLISH["varieties"] if " " in entry)
 TOKEN = re.compile(rf"{NUMBER.pattern}|\b{PHRASE}\b|[^\W\d_]+(?:['-][a-z]+)*|[,.;:!?]")
+AMOUNT = rf"\b(?:an?|{NUMBER.pattern}) {UNIT}"
+AMOUNT_OF_EACH = re.compile(rf"({AMOUNT}) each(?: of)? ([a-z, ]{{3,60}}? and [a-z]+(?: [a-z]+)?)")
+SAME_AMOUNT = re.compile(rf"({AMOUNT})( [a-z, ]{{3,40}} )the same(?: amount)? of")
+# Words after which a noun is an ingredient, even one that no word list has.
+ADDING_PHRASES = re.compile(
+    r"(?:\badd|(?:stir|fold|mix|throw|toss|tip|pour) in|\bsome"
+    r"|(?:top|sprinkle|season|garnish|serve|finish|drizzle)(?: it| them)? (?:with|on|over))$"
+)
 MODIFIERS = ENGLISH["varieties"] | ENGLISH["descriptors"]
 NON_FOODS = (
     ENGLISH["function_words"]
@@ -30,27 +39,15 @@ NON_FOODS = (
     | UNITS
     | VAGUE_AMOUNTS
 )
-# Foods that form one name with a food before them: "olive oil", but not "salt pepper".
-COMPOUND_HEADS = FOOD_SUFFIXES | inflect_nouns(
-    frozenset(
-        "bean bread broth butter cheese clove cream flour jam lettuce masala milk mince mushroom"
-        " mustard noodle oil pasta rice sausage soda starch steak stock sugar syrup tomato tortilla"
-        " vinegar wine yogurt yolk".split()
-    )
-)
-SEASONINGS = frozenset(
-    ["salt", "pepper", "sugar", "flour", "butter", "oil", "water", "milk", "eggs"]
-)
-# Words for a whole class, which refer back to ingredients that were already named.
-GENERIC_FOODS = inflect_nouns(
-    frozenset(["meat", "vegetable", "fish", "herb", "fruit", "pasta", "greens"])
-)
+CONTAINERS = inflect_nouns(ENGLISH["containers"])
+FOOD_CLASSES = inflect_nouns(ENGLISH["food_classes"])
 MAX_UNKNOWN_NAME_WORD_COUNT = 3
 MAX_NAME_WORD_COUNT = 5
 
 
 def find_english_mentions(sentence: str) -> list[Mention]:
-    tokens = TOKEN.findall(convert_numbers(sentence.lower().replace("’", "'")))
+    text = convert_numbers(sentence.lower().replace("’", "'"))
+    tokens = TOKEN.findall(expand_shared_amounts(text))
     mentions: list[Mention] = []
     index, previous_unit = 0, ""
     while index < len(tokens):
@@ -67,6 +64,17 @@ def find_english_mentions(sentence: str) -> list[Mention]:
         previous_unit = amount[-1] if len(amount) > 1 else previous_unit
         index = name_end
     return mentions
+
+
+def expand_shared_amounts(text: str) -> str:
+    """Repeat the amount in "a teaspoon each of cumin and paprika" for every ingredient."""
+    text = AMOUNT_OF_EACH.sub(
+        lambda match: " ".join(
+            f"{match[1]} of {name}," for name in re.split(r",? and |, ", match[2])
+        ),
+        text,
+    )
+    return SAME_AMOUNT.sub(r"\1\2\1 of", text)
 
 
 def get_token(tokens: list[str], index: int) -> str:
@@ -88,7 +96,8 @@ def read_amount(tokens: list[str], index: int, previous_unit: str) -> tuple[list
     has_of = get_token(tokens, unit_index + 1) == "of"
     if unit in VAGUE_AMOUNTS and (has_of or unit == "few"):
         return [], unit_index + 1 + has_of
-    if unit in UNITS and (has_number or has_of):
+    is_container = unit in CONTAINERS and has_number and has_of
+    if is_container or (unit in UNITS and (has_number or has_of)):
         is_measured = has_number or not unit.endswith("s")
         if has_of or get_token(tokens, unit_index + 1) not in ENGLISH["function_words"] | {""}:
             return [number, unit] if is_measured else [], unit_index + 1 + has_of
@@ -103,17 +112,22 @@ def read_amount(tokens: list[str], index: int, previous_unit: str) -> tuple[list
 def announces_food(tokens: list[str], amount_start: int, name_start: int) -> bool:
     """Return whether the amount is followed by an ingredient even if no word list has it."""
     amount = tokens[amount_start:name_start]
-    return bool(amount) and amount not in (["a"], ["an"], ["another"], ["1"])
+    if amount:
+        return amount not in (["a"], ["an"], ["another"], ["1"])
+    return ADDING_PHRASES.search(" ".join(tokens[max(name_start - 3, 0) : name_start])) is not None
 
 
 def read_name(tokens: list[str], start: int, *, is_announced: bool) -> tuple[str, int]:
     """Return the name that starts at `start`, or "", and the index after it."""
-    start = skip_tokens(tokens, start, ENGLISH["descriptors"] - ENGLISH["varieties"])
+    start = skip_tokens(tokens, start, ENGLISH["descriptors"])
     end = skip_tokens(tokens, start, MODIFIERS)
     if is_announced:
         limit = end + MAX_UNKNOWN_NAME_WORD_COUNT
         while end < limit and is_unknown_word(get_token(tokens, end)):
             end += 1
+    elif is_unknown_word(get_token(tokens, end)) and get_token(tokens, end + 1) in FOODS:
+        # A variety that no word list has, such as "holy basil", follows a function word.
+        end += get_token(tokens, start - 1) in ("the", "in", "with", "of", "a", "1")
     has_unknown_word = any(map(is_unknown_word, tokens[start:end]))
     if get_token(tokens, end) in FOODS or (
         has_unknown_word and get_token(tokens, end) in FOOD_SUFFIXES
@@ -134,16 +148,18 @@ def is_unknown_word(token: str) -> bool:
 
 def extends_name(tokens: list[str], index: int) -> bool:
     previous, token = tokens[index - 1], get_token(tokens, index)
-    if token == "pepper" or token == "peppers":
+    if token in ("pepper", "peppers"):
         return previous in ("cayenne", "chilli", "chili", "jalapeno", "poblano", "serrano")
     is_verb = token in VERBS and get_token(tokens, index + 1) in ("the", "it", "them", "a")
-    return token in COMPOUND_HEADS and previous not in SEASONINGS and not is_verb
+    return token in COMPOUND_HEADS and previous not in ENGLISH["standalone_foods"] and not is_verb
 
 
 def is_false_mention(tokens: list[str], start: int, end: int, *, has_amount: bool) -> bool:
     """Reject "cream the butter", "the rice cooker", "no salt" and "put the meat back"."""
     previous, following = get_token(tokens, start - 1), get_token(tokens, end)
     if following in ("cooker", "towel", "knife", "grinder", "pan", "pot", "mixture", "board"):
+        return True
+    if ("pasta", "water") in ((previous, tokens[start]), (tokens[start], following)):
         return True
     if has_amount:
         return False
@@ -152,7 +168,7 @@ def is_false_mention(tokens: list[str], start: int, end: int, *, has_amount: boo
         and end == start + 1
         and following in ("the", "it", "them", "in", "together")
     )
-    is_generic = previous == "the" and tokens[start] in GENERIC_FOODS
+    is_generic = previous == "the" and tokens[start] in FOOD_CLASSES
     return (
         (is_verb and previous not in ("the", "some", "of"))
         or is_generic
@@ -169,14 +185,9 @@ def read_trailing_amount(tokens: list[str], index: int) -> tuple[list[str], int]
     following = tokens[start + 2 : start + 4]
     if unit == "of" and following[:1] in (["them"], ["those"]):
         return [number], start + 3
-    ends_clause = (
-        not following
-        or following == ["of", "it"]
-        or (
-            following[0] != "of"
-            and (following[0] in ENGLISH["function_words"] or not following[0].isalpha())
-        )
-    )
+    next_token = get_token(tokens, start + 2)
+    starts_name = next_token.isalpha() and next_token not in ENGLISH["function_words"]
+    ends_clause = following == ["of", "it"] or not (starts_name or next_token == "of")
     if unit in UNITS and ends_clause:
         return ["1" if number == "a" else number, unit], start + 2
     return [], index
@@ -186,6 +197,6 @@ def create_mention(name: str, amount: list[str]) -> Mention:
     words = name.split()
     singulars = [re.sub(r"(?<=o)es$|s$", "", word) for word in words]
     terms = inflect_nouns(
-        frozenset([*words, *singulars, " ".join(words[-2:]), " ".join(singulars)])
+        frozenset([name, *words, *singulars, " ".join(words[-2:]), " ".join(singulars)])
     )
     return Mention(name, " ".join([*amount, name]), terms)

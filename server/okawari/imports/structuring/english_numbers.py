@@ -5,11 +5,12 @@ import re
 from okawari.imports.structuring.words import FRACTION_CHARACTERS, TIME_AND_HEAT_UNITS, UNITS
 from okawari.imports.vocabulary import create_alternation
 
-SMALL_NUMBERS = (
-    "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen"
-    " sixteen seventeen eighteen nineteen"
-).split()
-TENS = "twenty thirty forty fifty sixty seventy eighty ninety".split()
+SMALL_NUMBERS = [
+    *("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"),
+    *("eleven", "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen"),
+    "nineteen",
+]
+TENS = ["twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety"]
 NUMBER_VALUES = {word: value for value, word in enumerate(SMALL_NUMBERS)} | {
     word: value * 10 for value, word in enumerate(TENS, start=2)
 }
@@ -27,7 +28,10 @@ CARDINAL = (
 )
 DENOMINATOR = create_alternation(DENOMINATORS)
 UNIT = create_alternation(UNITS)
-DIGITS = rf"(?:\d{{1,5}} )?\d{{1,2}}/\d{{1,2}}|\d{{0,5}}[{FRACTION_CHARACTERS}]|\d{{1,5}}(?:\.\d{{1,3}})?"
+DIGITS = (
+    rf"(?:\d{{1,5}} )?\d{{1,2}}/\d{{1,2}}|\d{{0,5}}[{FRACTION_CHARACTERS}]"
+    r"|\d{1,5}(?:\.\d{1,3})?"
+)
 SPOKEN_NUMBER = (
     rf"(?:\b(?:an?|{ONES}) {DENOMINATOR}s?(?: of)?(?: an?)?\b|\bhalf(?: of)?(?: an?)?\b"
     rf"|(?:{CARDINAL}|(?<![\w/.])(?:{DIGITS}))(?: and a half)?)"
@@ -88,14 +92,15 @@ def convert_numbers(text: str) -> str:
     text = re.sub(r"\ba dozen\b", "12", text)
     text = re.sub(r"\b(?:a )?couple(?: of)?\b", "2", text)
     text = re.sub(rf"\b(?:an?|1) ({UNIT}) and a half\b", r"1 1/2 \1", text)
-    # "In half" and "into quarters" describe a cut, not an amount.
+    text = re.sub(r"(?<=\d) and (?:a half|half(?! an?\b))\b", " 1/2", text)
+    text = re.sub(r"(?<=\d) and a quarter\b", " 1/4", text)
+    # "In half" and "into quarters" describe a cut, and "half and half" is a cream.
+    text = re.sub(rf"\b(?:in|into) {DENOMINATOR}s?\b(?! of| an?\b)", "in pieces", text)
     text = re.sub(
-        rf"(?<!\bin )(?<!into )(?<!and )\b(?:(an?|\d)[ -])?({DENOMINATOR})s?\b(?! and half)"
-        r"(?: of)?(?: an?\b)?",
+        rf"(?<!half and )\b(?:(an?|\d)[ -])?({DENOMINATOR})s?\b(?! and half)",
         format_fraction,
         text,
     )
-    text = re.sub(r"(?<=\d) and 1/", " 1/", text)
-    text = re.sub(r"(?<=\d) and (?:a )?half\b", " 1/2", text)
-    text = re.sub(r"(?<=\d) and a quarter\b", " 1/4", text)
+    text = re.sub(rf"(/\d|[{FRACTION_CHARACTERS}])(?: of)?(?: an?\b)?", r"\1", text)
+    text = re.sub(r"(?<=\d) and (?=\d/)", " ", text)
     return re.sub(r"(?<=\d) (?:or|to) (?=\d)", "-", text)

@@ -1,75 +1,57 @@
 """Rules for one English utterance: its fillers, and whether it is a title, a step or an aside."""
 
 import re
+from itertools import pairwise
 
-from okawari.imports.structuring.english_numbers import apply_corrections
+from okawari.imports.structuring.english_mentions import find_english_mentions
+from okawari.imports.structuring.english_numbers import CORRECTION_WORD, apply_corrections
 from okawari.imports.structuring.mentions import Mention
 from okawari.imports.structuring.words import (
+    FOODS,
     KITCHEN_NOUNS,
     TIME_AND_HEAT_UNITS,
     inflect_verbs,
     split_words,
 )
-from okawari.imports.vocabulary import ENGLISH, create_alternation
+from okawari.imports.vocabulary import ENGLISH, create_alternation, load_word_lists
 
+SPEECH = load_word_lists("english_speech.toml")
+PHRASES = {name: create_alternation(words) for name, words in SPEECH.items()}
 COOKING_VERBS = inflect_verbs(ENGLISH["cooking_verbs"])
 GENERAL_VERBS = inflect_verbs(ENGLISH["general_verbs"])
-HESITATION = re.compile(r"(?:, )?\b(?:u[hm]+|erm?|ah+|eh|hm+|mm+|you know(?=,))\b,?", re.IGNORECASE)
-LEADING_FILLERS = re.compile(
-    r"(?:(?:okay|ok|alright|all right|right|so|and|then|now|well|oh|yeah|yes|like|basically|just"
-    r"|anyway|next|hello|hi|hey|guys|everyone|you know|let's see|i forgot|there you go"
-    r"|(?:i|we|you)(?:'m|'re| am| are)? (?:just )?(?:going to|gonna|want to|wanna)"
-    r"|(?:i|we|you)(?:'ll| will| just)?(?= "
-    + create_alternation(ENGLISH["cooking_verbs"])
-    + r"\b))"
-    r"\b[,.!]? ?)+",
-    re.IGNORECASE,
-)
-# A recognizer that adds no punctuation gives a whole recipe as one sentence.
-UTTERANCE_BOUNDARY = re.compile(r"\n|(?<=[.!?]) (?=[^a-z])|(?<=[a-z]{3}[.!?]) ")
-CLAUSE_BOUNDARY = re.compile(
-    r" (?=(?:and then|and now|after that|okay|hang on|hold on|finally|meanwhile)\b)"
-    r"|(?<!\band) (?=(?:then|now|next)\b)"
-    r"|(?<!\band)(?<!\bto)(?<!then)(?<!\bnow)(?<!\bthe)(?<!\ba)(?<!\bi)(?<!\bwe)(?<!\byou)(?<!just)"
-    r"(?<!\bso)(?<!\bit)(?<!gonna)(?<!'ll)(?<!n't)(?<!\bor)(?<!next)(?<!first)"
-    r" (?=(?:add|bake|chop|fry|melt|pour|preheat|put|season|serve|simmer|stir|whisk)\b)",
-    re.IGNORECASE,
-)
+NON_TITLE_WORDS = (ENGLISH["function_words"] | KITCHEN_NOUNS | SPEECH["non_title_words"]) - SPEECH[
+    "title_words"
+]
 MAX_UTTERANCE_WORD_COUNT = 25
+MAX_TITLE_WORD_COUNT = 7
+
+HESITATION = re.compile(r"(?:, )?\b(?:u[hm]+|erm?|ah+|eh|hm+|mm+|you know(?=,))\b,?", re.IGNORECASE)
+SPEAKER = r"(?:i|we|you)(?:'m|'re|'ll| am| are| will)?(?: just)?"
+LEADING_FILLERS = re.compile(
+    rf"(?:(?:{PHRASES['leading_fillers']}|{SPEAKER} (?:going to|gonna|want to|wanna)"
+    rf"|{SPEAKER}(?= {create_alternation(ENGLISH['cooking_verbs'])}\b))\b[,.!]? ?)+",
+    re.IGNORECASE,
+)
+SENTENCE_BOUNDARY = re.compile(r"\n|(?<=[.!?]) (?=[^a-z])|(?<=[a-z]{3}[.!?]) ")
+CLAUSE_START = re.compile(rf"(?<!\S)(\S+) (?={PHRASES['clause_starts']}\b)", re.IGNORECASE)
 TITLE = re.compile(
-    r"(?:\b(?:(?:i'm|i am|we're|we are|i'll be|let's|i'll|we'll|today|tonight)"
-    r"(?: going to| gonna)? (?:making|cooking|baking|doing|make|do)|how (?:to|i|you|we) (?:make|cook|do)"
-    r"|recipe (?:for|is)|(?:it's|is|one's) called|(?:we|i|they) call (?:it|this|these|them)"
-    r"|(?:go|attempt) at|(?:dinner|lunch|breakfast)(?: tonight| today)? is)"
-    r"|^(?:making|(?:this is|these are|that's|here's|that is|tonight it's|today it's)(?! how| the recipe)))"
+    rf"(?:\b(?:{SPEAKER}|[a-z]+'s|today|tonight|how to)(?: going to| gonna| be)?"
+    r" (?:making|cooking|baking|doing|make|do)"
+    r"|\b(?:we|i|they) call (?:it|this|these|them)"
+    rf"|\b{PHRASES['title_phrases']}|^{PHRASES['opening_title_phrases']}(?! how| the recipe))"
     r" (?:(?:a batch of|a|an|the|some|my|our|your) )?(?P<title>[^,.!?]{3,80})",
     re.IGNORECASE,
 )
-TITLE_END = re.compile(
-    r" (?:so|for|today|tonight|again|which|because|recipe|done|first|now|that|it's|i|you|we|the way"
-    r"|this|from|okay|and (?:i|it|you|we))\b.*",
-    re.IGNORECASE,
-)
-NON_TITLE_WORDS = (
-    ENGLISH["function_words"] - {"and", "with", "in", "of", "on", "a", "the", "no"}
-    | KITCHEN_NOUNS - {"sauce", "pot", "pan", "tray", "dough"}
-    | frozenset(
-        "better bit done door doorbell easy enough fine good great important lot lovely mess nice"
-        " perfect phone plenty ready secret sure timer trick".split()
-    )
-)
+BARE_TITLE = re.compile(r"(?:my |our )?(?P<title>[^,.!?\d]{3,80})", re.IGNORECASE)
+TITLE_END = re.compile(rf" {PHRASES['title_ends']}\b.*", re.IGNORECASE)
 LIST_INTRODUCTION = re.compile(
-    r"\b(?:ingredients?(?: are| is)|(?:you|we|i)(?:'ll| will|'re going to|'re gonna)? (?:also )?need"
-    r"|(?:i've|we've) got|(?:i|we) have)\b|^(?:the )?ingredients\b",
+    rf"\b(?:ingredients?|{SPEAKER}(?: going to| gonna| also)? need|(?:i|we)(?:'ve got| have))\b",
     re.IGNORECASE,
 )
-ASIDE = re.compile(
-    r"\?|\b(?:last (?:time|week|night|year)|next time|yesterday|tomorrow|used to|darling|sweetheart"
-    r"|sweetie|my love|buddy|hang on|hold on|sorry|where (?:did|is|are)|where's|who|can you|could you"
-    r"|your (?:hands|homework|room|shoes|toys)|the (?:dog|cat|door|phone|kids|baby|tv|telly)"
-    r"|(?:need|have|forgot) to (?:buy|get more)|remind me|my (?:mum|mom|mother|dad|grandma|nan|husband"
-    r"|wife|son|daughter)|smells?|i (?:love|hate|wish|don't|never|always forget|bought))\b",
-    re.IGNORECASE,
+ASIDE = re.compile(rf"\?|\b{PHRASES['aside_phrases']}\b", re.IGNORECASE)
+# Instructions that have no cooking verb, or one that is more often an adjective.
+VERBLESS_ACTION = re.compile(
+    r"(?:brown|warm|oven)\b|(?:let|leave|turn|take|put) (?:it|them|that)\b", re.IGNORECASE
 )
 
 
@@ -77,11 +59,20 @@ def split_utterances(transcript: str) -> list[str]:
     text = re.sub(r"[^\S\n]+", " ", HESITATION.sub("", transcript.replace("’", "'")))
     # The second pass applies a correction of a correction.
     text = apply_corrections(apply_corrections(text))
-    utterances: list[str] = []
-    for sentence in UTTERANCE_BOUNDARY.split(text):
-        is_run_on = len(sentence.split()) > MAX_UTTERANCE_WORD_COUNT
-        utterances += CLAUSE_BOUNDARY.split(sentence) if is_run_on else [sentence]
-    return utterances
+    return [
+        clause for sentence in SENTENCE_BOUNDARY.split(text) for clause in split_run_on(sentence)
+    ]
+
+
+def split_run_on(sentence: str) -> list[str]:
+    """A recognizer that adds no punctuation gives a whole recipe as one sentence."""
+    if len(sentence.split()) <= MAX_UTTERANCE_WORD_COUNT:
+        return [sentence]
+    marked = CLAUSE_START.sub(
+        lambda match: match[0] if match[1].lower() in SPEECH["clause_links"] else f"{match[1]}\n",
+        sentence,
+    )
+    return marked.split("\n")
 
 
 def remove_fillers(utterance: str) -> str:
@@ -91,55 +82,67 @@ def remove_fillers(utterance: str) -> str:
     return text[:1].upper() + text[1:]
 
 
-def find_title(utterance: str) -> tuple[str, str] | None:
-    """Return the dish that `utterance` announces, and what follows the announcement."""
+def find_title(utterance: str, *, is_opening: bool) -> tuple[str, str] | None:
+    """Return the dish that `utterance` announces, and the rest of the utterance."""
     match = TITLE.search(utterance)
+    if match is None and is_opening and is_bare_title(utterance):
+        match = BARE_TITLE.match(utterance)
     if match is None:
         return None
-    title = TITLE_END.sub("", match["title"])
+    title = TITLE_END.sub("", match["title"]).strip()
     words = split_words(title)
-    if (
-        not 0 < len(words) <= 7
-        or not NON_TITLE_WORDS.isdisjoint(words)
-        or words[-1]
-        in COOKING_VERBS - {"bake", "crumble", "fry", "toast", "roast", "dip", "mash", "roll"}
-    ):
+    if not 0 < len(words) <= MAX_TITLE_WORD_COUNT or not NON_TITLE_WORDS.isdisjoint(words):
         return None
-    return title[0].upper() + title[1:], utterance[match.start("title") + len(title) :].strip(
-        " ,.!"
-    )
+    preamble = utterance[: match.start()]
+    # A few words before the announcement ("today", "this is") belong to it.
+    remainder = preamble if len(preamble.split()) > 2 else ""
+    remainder += utterance[match.start("title") + len(title) :].strip(" ,.!")
+    return title[0].upper() + title[1:], remainder
+
+
+def is_bare_title(utterance: str) -> bool:
+    """Recognize an opening such as "chicken adobo", which is neither an action nor a food."""
+    name = TITLE_END.sub("", utterance).lower().strip(".!")
+    words = split_words(name)
+    if not words or words[0] in COOKING_VERBS or words[0] in GENERAL_VERBS or words[0] == "a":
+        return False
+    if name in FOODS or name in ENGLISH["staples"]:
+        return False
+    return not any(mention.has_amount for mention in find_english_mentions(name))
+
+
+def starts_with_correction(utterance: str) -> bool:
+    return re.match(rf"(?:wait\W+)?{CORRECTION_WORD}\b", utterance, re.IGNORECASE) is not None
 
 
 def introduces_list(utterance: str) -> bool:
     return LIST_INTRODUCTION.search(utterance) is not None
 
 
+def can_be_verb(previous_word: str, word: str) -> bool:
+    """Reject "the heat", "sour cream" and "brown sugar"."""
+    if previous_word in ("a", "the", "of", "some") or word in ENGLISH["varieties"]:
+        return False
+    return not previous_word or word not in ENGLISH["foods"]
+
+
 def has_action(utterance: str) -> bool:
     words = split_words(utterance)
-    # After an article or "of", a word such as "cream" or "heat" is a noun.
-    verbs = {
-        word
-        for previous, word in zip(["", *words], words, strict=False)
-        if previous not in ("a", "the", "of", "some")
-        and (word not in ENGLISH["foods"] or not previous)
-        and word not in ENGLISH["varieties"]
-    }
-    if not COOKING_VERBS.isdisjoint(verbs) or words[:1] in (["brown"], ["warm"], ["oven"]):
+    verbs = {word for previous, word in pairwise(["", *words]) if can_be_verb(previous, word)}
+    if not COOKING_VERBS.isdisjoint(verbs) or VERBLESS_ACTION.match(utterance):
         return True
-    is_about_cooking = not (KITCHEN_NOUNS | TIME_AND_HEAT_UNITS).isdisjoint(words)
-    has_object = words[:1] in (["let"], ["leave"], ["turn"], ["take"], ["put"]) and words[1:2] in (
-        ["it"],
-        ["them"],
-        ["that"],
-    )
-    return has_object or (
-        is_about_cooking
-        and (not GENERAL_VERBS.isdisjoint(verbs) or "for" in words or "into" in words)
-    )
+    if KITCHEN_NOUNS.isdisjoint(words) and TIME_AND_HEAT_UNITS.isdisjoint(words):
+        return False
+    return not GENERAL_VERBS.isdisjoint(verbs) or not {"for", "into", "on"}.isdisjoint(words)
 
 
 def is_aside(utterance: str, mentions: list[Mention]) -> bool:
-    starts_with_verb = not COOKING_VERBS.isdisjoint(split_words(utterance)[:1])
-    if starts_with_verb or any(mention.has_amount for mention in mentions):
+    words = split_words(utterance)
+    if not COOKING_VERBS.isdisjoint(words[:1]) or any(mention.has_amount for mention in mentions):
         return False
-    return ASIDE.search(utterance) is not None or not (mentions or has_action(utterance))
+    if ASIDE.search(utterance):
+        return True
+    if has_action(utterance):
+        return False
+    is_personal = not introduces_list(utterance) and not SPEECH["personal_words"].isdisjoint(words)
+    return is_personal or not mentions

@@ -23,8 +23,8 @@ SPOON = "(?:大さじ|小さじ|大匙|小匙|カップ)"
 NUMBER = r"\d{1,5}(?:\.\d{1,2}|と\d/\d|/\d)?(?:[~〜]\d{1,5})?"
 # "4センチに切る" and "3つに分ける" give a size, not an amount.
 AMOUNT = (
-    rf"(?:{SPOON} ?{NUMBER}杯?|{NUMBER} ?{UNIT}(?!(?:くらい|ぐらい|ほど)?[にの]?(?:幅|角|厚|長さ)|に[切分割])"
-    r"|少々|適量)"
+    rf"(?:{SPOON} ?{NUMBER}杯?|少々|適量|{NUMBER} ?{UNIT}"
+    r"(?!(?:くらい|ぐらい|ほど)?[にの]?(?:幅|角|厚|長さ|に[切分割])))"
 )
 KNOWN_FOOD = (
     rf"{create_alternation(JAPANESE['food_prefixes'])}{{0,2}}{create_alternation(JAPANESE['foods'])}"
@@ -34,13 +34,19 @@ KATAKANA = "[ァ-ヶー]"
 NON_FOOD = create_alternation(JAPANESE["non_foods"])
 LINK = r"(?:[をはがも、 ]|だいたい|大体|約|あと){0,3}"
 MENTION = re.compile(
-    rf"(?P<non_food>{NON_FOOD}(?!{KATAKANA}|の素))"
+    rf"(?P<non_food>{NON_FOOD}(?!{KATAKANA}|の素)|水(?:に[さとつ晒浸]|で[洗冷]|を[切き]))"
     rf"|(?:(?P<leading_amount>{AMOUNT})の)?"
     rf"(?P<name>{KATAKANA}{{0,12}}{KNOWN_FOOD}(?:(?<={KATAKANA}){KATAKANA}{{1,12}})?"
     rf"|(?:{KATAKANA}{{2,14}}[一-龠]?|[一-龠]{{1,4}}?)(?={LINK}{AMOUNT})"
     rf"|{KATAKANA}{{3,14}}(?=[をも](?:入れ|加え|かけ|ふ|振|のせ|散ら|添え)))"
     rf"(?:{LINK}(?P<amount>{AMOUNT})(?!の[^み]))?",
     re.IGNORECASE,
+)
+
+
+SHARED_AMOUNT = re.compile(
+    rf"(?P<names>(?:{KNOWN_FOOD}[と、・]?){{2,5}}){LINK}"
+    rf"(?:(?:各|それぞれ)(?P<prefixed_amount>{AMOUNT})|(?P<suffixed_amount>{AMOUNT})ずつ)"
 )
 
 
@@ -67,11 +73,18 @@ def convert_numbers(text: str) -> str:
     text = re.sub(rf"(?<=\d)({UNIT}?)半(?!分)", r".5\1", text)
     text = re.sub(rf"({SPOON})半分?", r"\g<1>1/2", text)
     text = re.sub(rf"半(?={UNIT})", "1/2", text)
-    return re.sub(r"半分(?![にのはを量])", "1/2個", text)
+    return re.sub(r"(?<![りの])半分(?![にのは量])", "1/2個", text)
+
+
+def expand_shared_amount(match: re.Match[str]) -> str:
+    """Repeat the amount in 醤油とみりんを大さじ2ずつ for every ingredient."""
+    amount = match["prefixed_amount"] or match["suffixed_amount"]
+    return "".join(f"{name}{amount}、" for name in re.findall(KNOWN_FOOD, match["names"]))
 
 
 def find_japanese_mentions(sentence: str) -> list[Mention]:
     text = convert_numbers(unicodedata.normalize("NFKC", sentence))
+    text = SHARED_AMOUNT.sub(expand_shared_amount, text)
     return [
         create_mention(match["name"], match["amount"] or match["leading_amount"])
         for match in MENTION.finditer(text)
@@ -81,8 +94,11 @@ def find_japanese_mentions(sentence: str) -> list[Mention]:
 
 def create_mention(name: str, amount: str | None) -> Mention:
     """A later sentence can shorten 長ねぎ to ねぎ, and 豚バラ肉 to 豚肉."""
-    parts = {name[:index] for index in range(2, len(name))} | {
-        name[index:] for index in range(len(name))
+    terms = {name[index:] for index in range(len(name) - 1)} | {
+        name,
+        "お" + name,
+        name.removesuffix("缶"),
     }
-    terms = {*parts, name[0] + "肉", "お" + name, "お" + name[-1]}
+    if re.search("肉|^[豚牛鶏](?![がガ乳])", name):
+        terms |= {"お肉", name[0] + "肉", name.removesuffix("肉")}
     return Mention(name, f"{name} {amount}" if amount else name, frozenset(terms))

@@ -2,16 +2,17 @@
 
 import re
 
-from okawari.imports.structuring.japanese_mentions import SPOON, UNIT
+from okawari.imports.structuring.japanese_mentions import SPOON, UNIT, find_japanese_mentions
 from okawari.imports.structuring.mentions import Mention
 from okawari.imports.structuring.words import JAPANESE_VERB
+from okawari.imports.vocabulary import JAPANESE
 
 HESITATION = re.compile(
     r"(?:えー+っ?と|ええと|えっとな?|えっとね|あのー+|うーん|えー+|んー+)[ねー]?[、 ]?"
 )
 LEADING_FILLERS = re.compile(
     r"(?:(?:はい|じゃあ|それじゃあ?|それでは|では|それで|そしたら|そして|それから|ほんで|ほな|さて|さあ|よし"
-    r"|まあ|なんか|あとは|あと|どうも|で(?![きしす])|あっ?(?=[、 ]))[、 ]?)+"
+    r"|まあ|あのね|なんか|あとは|あと|どうも|で(?![きしす])|あっ?(?=[、 ]))[、 ]?)+"
 )
 NUMBER = r"[\d０-９一二三四五六七八九十百半/.]{1,6}"
 MEASURE = rf"(?:{UNIT}|分|秒|時間|度|センチ)"
@@ -36,13 +37,18 @@ TITLES = [
         r"(?P<title>[^、。を]{2,20}?)の(?:完成|出来上がり|できあがり)",
     )
 ]
+# These forms also occur in steps, so they give a title only before the first step.
+OPENING_TITLES = [
+    re.compile(r"(?P<title>[^、。]{2,15}?)を?(?:やり|いき)ます"),
+    re.compile(r"(?P<title>[^、。\d]{1,12}[^ぁ-ん、。\d])(?:です)?。?$"),
+]
 NON_TITLE = re.compile(
-    r"完成|出来上が|できあが|終わり|ポイント|コツ|大事|^(?:タレ|たれ|ソース|生地)$|[をて]$|い$"
+    r"完成|出来上が|できあが|終わり|ポイント|コツ|大事|^(?:タレ|たれ|ソース|生地)$|を|[てい]$|材料|録音|テスト"
 )
 LIST_INTRODUCTION = re.compile(r"材料|用意する|使うの")
 ASIDE = re.compile(
     r"[?？]|ありがと|ごめん|ちょっと待|宿題|昨日|明日|この前|前回|ないでね|危ない|あぶない|電話|テレビ|どこ|買[っいわ]"
-    r"|(?:いい|良い)(?:感じ|匂い|におい|香り)(?![にが])|美味しそう|おいしそう|好きなん|お腹"
+    r"|(?:いい|良い)(?:感じ|匂い|におい|香り)(?![にが])|美味しそう|おいしそう|好きなん|お腹|そういえば|切れて|昔"
 )
 
 
@@ -65,15 +71,25 @@ def remove_fillers(utterance: str) -> str:
     return text[fillers.end() :] if fillers else text
 
 
-def find_title(utterance: str) -> tuple[str, str] | None:
+def find_title(utterance: str, *, is_opening: bool) -> tuple[str, str] | None:
     """Return the dish that `utterance` announces, and the words before the announcement."""
-    for pattern in TITLES:
+    for pattern in [*TITLES, *OPENING_TITLES] if is_opening else TITLES:
         match = pattern.match(utterance)
-        if match and not NON_TITLE.search(match["title"]) and "を" not in match["title"]:
+        if match and is_dish_name(match["title"]):
             preamble = re.sub(TITLE_PREFIX, "", utterance[: match.start("title")])
             remainder = preamble + utterance[match.end() :].lstrip("すまーしたうきとい思。！!よね")
             return match["title"], remainder if len(remainder) > 6 else ""
     return None
+
+
+def is_dish_name(text: str) -> bool:
+    mentions = find_japanese_mentions(text)
+    has_amount = any(mention.has_amount for mention in mentions)
+    return not has_amount and text not in JAPANESE["foods"] and not NON_TITLE.search(text)
+
+
+def starts_with_correction(utterance: str) -> bool:
+    return re.match(r"やっぱり?|いや|違う|間違え|訂正", utterance) is not None
 
 
 def introduces_list(utterance: str) -> bool:

@@ -63,6 +63,7 @@ METADATA = re.compile(
     r"(?:\d|one|two|three|four|six|eight|an? )|yields?\b|ready in\b"
     r"|(?:for )?\d[\d–-]* (?:servings?|portions?|people)\W*$|for \d+\W*$"
     r"|(?:adapted |recipe |taken )from\b|from the kitchen of\b|sent from my\b"
+    r"|(?:k?cals?|calories|protein|carbs|sodium)\W+\d|\d+ ?(?:k?cals?|calories)\b"
     r"|(?:調理|所要)時間|(?:分量\W*)?[\d一二三四五六][\d~〜-]*\s?人[分前]\W*$)"
     r"|(?:https?://|www\.)\S+$|\S+\.(?:com|org|net)\S*$|(?:#\w+\s*)+$"
 )
@@ -77,13 +78,13 @@ UNIT = create_alternation(UNITS)
 LEADING_AMOUNT = re.compile(
     rf"\W*(?:about |approx\W+)?(?:\d|(?:{NUMBER_WORDS})\b)"
     rf"|(?:an? )?(?:(?:small|large|big|good|generous) )?{create_alternation(UNITS | VAGUE_AMOUNTS)}"
-    r" of\b|(?:a )?(?:pinch|dash|handful|bunch|few|couple)\b|(?:juice|zest|rind) (?:of|from|and)\b"
+    r" o[f']|(?:a )?(?:pinch|dash|handful|bunch|few|couple)\b|(?:juice|zest|rind) (?:of|from|and)\b"
 )
 TRAILING_AMOUNT = re.compile(
-    rf"(?:\d ?{UNIT}\.?|[|:x×-] ?(?:about )?\d[\d./⁄ ]{{0,6}}|to taste)(?: ?\([^()]*\))?$"
+    rf"(?:\d ?{UNIT}\.?|[|:x×-] ?(?:about )?\d[\d./⁄ ]{{0,6}}|to taste\.?)(?: ?\([^()]*\))?$"
 )
 LEADING_DURATION = re.compile(
-    rf"\W*(?:about )?\d[\d./ –-]{{0,8}}(?:{create_alternation(TIME_AND_HEAT_UNITS)}\b|°)"
+    rf"\W*(?:about )?\d(?:[\d./ –-]|to){{0,8}}(?:{create_alternation(TIME_AND_HEAT_UNITS)}\b|°)"
     r"|\d{3} ?[cf]\b"
 )
 JAPANESE_AMOUNT = re.compile(
@@ -93,11 +94,6 @@ JAPANESE_AMOUNT = re.compile(
 JAPANESE_SENTENCE_END = re.compile(
     r"(?:[。!]|ます|ません|です|ください|する|[ぁ-ん一-龠][るくすむぐぶ]|完成|出来上がり|できあがり|投入|ok)$"
 )
-SENTENCE_OPENERS = frozenset(
-    "after before finally first if in into meanwhile next now on once then to using when while with"
-    " carefully gently gradually lightly slowly".split()
-)
-PRONOUNS = frozenset("i i'm i've it it's my this these we you you'll your here's".split())
 PARENTHESES = re.compile(r"\([^()]*\)")
 MAX_FRAGMENT_WORD_COUNT = 8
 MAX_JAPANESE_FRAGMENT_LENGTH = 22
@@ -126,6 +122,8 @@ def classify_english(text: str) -> Kind:
     words = split_words(main_text)
     if LEADING_DURATION.match(text):
         return Kind.INSTRUCTION
+    if starts_with_typewritten_one(words) and contains_food(text):
+        return Kind.MEASURED
     if LEADING_AMOUNT.match(text) and words:
         is_sentence = len(words) > 20 or (text[0].isalpha() and not contains_food(text))
         return Kind.PROSE if is_sentence and len(words) > 5 else Kind.MEASURED
@@ -133,15 +131,25 @@ def classify_english(text: str) -> Kind:
         return Kind.INSTRUCTION
     if TRAILING_AMOUNT.search(text) and len(words) <= MAX_FRAGMENT_WORD_COUNT:
         return Kind.MEASURED
-    if len(words) > MAX_FRAGMENT_WORD_COUNT or not PRONOUNS.isdisjoint(words):
+    is_sentence = len(words) > 3 and main_text.endswith(".")
+    if (
+        len(words) > MAX_FRAGMENT_WORD_COUNT
+        or is_sentence
+        or not ENGLISH["pronouns"].isdisjoint(words)
+    ):
         return Kind.PROSE
     return Kind.FRAGMENT
+
+
+def starts_with_typewritten_one(words: list[str]) -> bool:
+    """Many typewriters have no numeral 1. "I CAN BEANS" is an amount, and "I can add" is not."""
+    return words[:1] == ["i"] and not UNITS.isdisjoint(words[1:2]) and VERBS.isdisjoint(words[2:3])
 
 
 def starts_with_instruction(words: list[str]) -> bool:
     if not words:
         return False
-    if words[0] in SENTENCE_OPENERS or words[0] == "oven":
+    if words[0] in ENGLISH["sentence_openers"] or words[0] == "oven":
         return words[0] == "oven" or not VERBS.isdisjoint(words[1:])
     if words[0] not in VERBS:
         return False

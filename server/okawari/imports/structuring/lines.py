@@ -11,7 +11,16 @@ from okawari.imports.structuring.line_kinds import (
     Kind,
     classify_line,
 )
-from okawari.imports.structuring.words import contains_food, is_japanese, join_text
+from okawari.imports.structuring.words import (
+    FOODS,
+    UNITS,
+    VAGUE_AMOUNTS,
+    VERBS,
+    contains_food,
+    is_japanese,
+    join_text,
+)
+from okawari.imports.vocabulary import ENGLISH, create_alternation
 
 
 class Marker(Enum):
@@ -37,10 +46,16 @@ class Line:
         return Kind.SUBHEADING if self.marker is Marker.HEADING and is_plain else kind
 
 
+INGREDIENT_WORDS = FOODS | UNITS | VAGUE_AMOUNTS | ENGLISH["varieties"] | ENGLISH["descriptors"]
+# The word after a step number that has no punctuation, as in "2 Heat the oil".
+NUMBERED_STEP_VERB = create_alternation(
+    (VERBS | ENGLISH["sentence_openers"] | {"in a"}) - INGREDIENT_WORDS - {"in", "to", "top"}
+)
 MARKERS = {
     Marker.HEADING: re.compile(r"#{1,6}\s+"),
     Marker.NUMBER: re.compile(
         r"(?:step\s*\d{1,2}\s*[:.)-]?|\d{1,2}(?:[.．](?!\d)|\.(?=\d{2,}[度℃分])|[)）、])"
+        r"|\d{1,2} (?=[ァ-ヶ一-龠].{0,30}[をにで]|" + NUMBERED_STEP_VERB + " |(?!of)[a-z]+ the )"
         r"|[(（]\d{1,2}[)）](?!\s*[a-z]*\d)|[①-⑳❶-❿]|\d️?⃣)\s*",
         re.IGNORECASE,
     ),
@@ -51,6 +66,9 @@ MARKERS = {
 INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u2060\ufeff\ud800-\udfff]")
 # The "[10/01, 18:02] Name:" that a chat app puts before each copied message.
 CHAT_PREFIX = re.compile(r"\[[\d/.,: APMapm\u202f-]{4,30}\] ?[^:]{1,30}: ")
+LONE_STEP_NUMBER = re.compile(
+    r"^(?:step ?|(?=\d{1,2}\.))(\d{1,2})[.:]? ?\n+", re.IGNORECASE | re.MULTILINE
+)
 EMPHASIS = re.compile(r"(\*\*|__)(.{1,200}?)\1")
 INLINE_HEADING = re.compile(
     rf"(?:^\W{{0,3}}|(?<=[.!。] )|(?<=。))((?:{INGREDIENT_LABELS}|{STEP_LABELS})"
@@ -61,7 +79,13 @@ INLINE_HEADING = re.compile(
 LIST_SEPARATOR = re.compile(r"(?:[;、，]|,(?!\d{3}|\d\D))(?![^()（）]{0,60}[)）])\s*(?:and )?")
 UNFINISHED_END = re.compile(r"(?:[,、&]|\b(?:a|and|for|in|into|of|or|the|to|until|with))$")
 SENTENCE_END = re.compile(r"[.!?:。！？][\"')）]?$")
+SEPARATOR_CHARACTERS = "-=_*~—─|:↓ "
 MIN_WRAPPED_LENGTH = 60
+MIN_DOUBLE_SPACED_LINE_COUNT = 6
+
+
+def normalize_line_breaks(text: str) -> str:
+    return INVISIBLE_CHARACTERS.sub("", "\n".join(text.splitlines()))
 
 
 def create_line(text: str, *, starts_block: bool = False) -> Line:
@@ -83,10 +107,9 @@ def split_lines(text: str) -> list[Line]:
     lines: list[Line] = []
     starts_block = True
     previous_text, previous_indent = "", 0
-    raw_lines = [INVISIBLE_CHARACTERS.sub("", line) for line in text.splitlines()]
-    for raw_line in raw_lines:
+    for raw_line in LONE_STEP_NUMBER.sub(r"\1. ", normalize_line_breaks(text)).split("\n"):
         content = remove_markup(raw_line)
-        if not content.strip("-=_*~—─|: "):
+        if not content.strip(SEPARATOR_CHARACTERS):
             starts_block = True
             continue
         line = create_line(content, starts_block=starts_block)
@@ -97,7 +120,15 @@ def split_lines(text: str) -> list[Line]:
             lines.append(line)
             previous_indent = indent
         previous_text, starts_block = line.text, False
+    if len(lines) >= MIN_DOUBLE_SPACED_LINE_COUNT and all(line.starts_block for line in lines):
+        # Some apps copy a blank line after every line, which then separates nothing.
+        lines = [replace(line, starts_block=False) for line in lines]
     return [part for line in lines for part in split_inline_lists(line)]
+
+
+def continues_parenthesis(previous_text: str, text: str) -> bool:
+    is_open = len(re.findall("[(（]", previous_text)) > len(re.findall("[)）]", previous_text))
+    return is_open and re.match(r"[^(（]*[)）]|[a-z]+ [^\d(]*$", text) is not None
 
 
 def is_continuation(previous_text: str, line: Line, *, is_indented: bool) -> bool:
@@ -107,7 +138,7 @@ def is_continuation(previous_text: str, line: Line, *, is_indented: bool) -> boo
     is_unfinished = UNFINISHED_END.search(previous_text[-10:]) is not None
     if line.kind is Kind.MEASURED and previous_kind in (Kind.MEASURED, Kind.FRAGMENT):
         return False
-    if is_unfinished or previous_text.count("(") > previous_text.count(")"):
+    if is_unfinished or continues_parenthesis(previous_text, line.text):
         return True
     if len(previous_text) < MIN_WRAPPED_LENGTH or previous_kind is Kind.METADATA:
         return False

@@ -10,6 +10,7 @@ class Mention:
     line: str
     # The terms by which a later sentence can refer to this ingredient.
     terms: frozenset[str]
+    is_correction: bool = False
 
     @property
     def has_amount(self) -> bool:
@@ -18,16 +19,18 @@ class Mention:
 
 def merge_mentions(mentions: list[Mention]) -> list[str]:
     """List each amount, and each ingredient that is never given one."""
-    lines: list[str] = []
-    known_terms: set[str] = set()
-    unmeasured_indexes: dict[str, int] = {}
+    merged: list[Mention] = []
+    indexes_by_term: dict[str, int] = {}
     for mention in mentions:
-        if mention.has_amount and mention.name in unmeasured_indexes:
-            lines[unmeasured_indexes.pop(mention.name)] = mention.line
-        elif mention.has_amount:
-            lines.append(mention.line)
-        elif mention.name not in known_terms:
-            unmeasured_indexes[mention.name] = len(lines)
-            lines.append(mention.line)
-        known_terms |= mention.terms | {mention.name}
-    return lines
+        index = indexes_by_term.get(mention.name)
+        if index is None:
+            index = len(merged)
+        elif not mention.has_amount:
+            continue
+        elif not mention.is_correction and (
+            merged[index].has_amount or merged[index].name not in mention.terms
+        ):
+            index = len(merged)
+        merged[index : index + 1] = [mention]
+        indexes_by_term |= dict.fromkeys(mention.terms, index)
+    return [mention.line for mention in merged]

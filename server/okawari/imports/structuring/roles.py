@@ -4,7 +4,7 @@ from enum import Enum, auto
 
 from okawari.imports.structuring.line_kinds import Kind, is_remark
 from okawari.imports.structuring.lines import Line, Marker
-from okawari.imports.structuring.words import contains_food
+from okawari.imports.structuring.words import contains_food, is_japanese
 
 
 class Role(Enum):
@@ -46,6 +46,10 @@ def is_ingredient_like(line: Line) -> bool:
     return line.kind is Kind.MEASURED or (line.kind is Kind.FRAGMENT and contains_food(line.text))
 
 
+def starts_with_food(line: Line) -> bool:
+    return not is_japanese(line.text) and contains_food(" ".join(line.text.split()[:2]))
+
+
 def find_last_index(lines: list[Line], kind: Kind) -> int:
     return max((index for index, line in enumerate(lines) if line.kind is kind), default=-1)
 
@@ -60,6 +64,7 @@ class RoleAssigner:
         self.last_ingredients_heading = find_last_index(lines, Kind.INGREDIENTS_HEADING)
         self.last_steps_heading = find_last_index(lines, Kind.STEPS_HEADING)
         self.last_measured_line = find_last_index(lines, Kind.MEASURED)
+        self.last_instruction = find_last_index(lines, Kind.INSTRUCTION)
         self.step_marker = Marker.NONE
         self.is_in_remark = False
 
@@ -126,7 +131,8 @@ class RoleAssigner:
         if self.region is Region.STEPS:
             is_list = self.starts_measured_list(index + 1)
             return Role.INGREDIENT_SECTION if is_list else Role.STEP_SECTION
-        if following[0].kind in (Kind.MEASURED, Kind.FRAGMENT, Kind.SUBHEADING):
+        is_item = following[0].kind in (Kind.MEASURED, Kind.FRAGMENT, Kind.SUBHEADING)
+        if is_item or (following[0].kind is Kind.PROSE and starts_with_food(following[0])):
             return Role.INGREDIENT_SECTION
         if self.region is Region.INTRODUCTION or index < self.last_steps_heading:
             return Role.NOTE
@@ -134,7 +140,7 @@ class RoleAssigner:
 
     def choose_in_introduction(self, index: int) -> Role:
         line = self.lines[index]
-        if index < self.last_ingredients_heading:
+        if index < self.last_ingredients_heading and line.marker is not Marker.NUMBER:
             return Role.INGREDIENT if self.starts_measured_list(index) else Role.NOTE
         if line.kind is Kind.MEASURED:
             return Role.INGREDIENT
@@ -152,11 +158,16 @@ class RoleAssigner:
             return Role.STEP
         if line.marker is Marker.BULLET and any(map(is_ingredient_like, rest_of_block[:1])):
             return Role.INGREDIENT
-        precedes_recipe = index < max(self.last_measured_line, self.last_steps_heading)
-        if line.kind is Kind.INSTRUCTION:
-            is_preheating = line.text.lower().startswith(("preheat", "heat", "oven"))
-            return Role.STEP if is_preheating or not precedes_recipe else Role.NOTE
-        return Role.NOTE
+        return Role.STEP if self.starts_steps(index) else Role.NOTE
+
+    def starts_steps(self, index: int) -> bool:
+        """Tell a first step from an introduction such as "Serve this to guests"."""
+        line = self.lines[index]
+        if line.kind is not Kind.INSTRUCTION:
+            return False
+        has_steps_after_ingredients = index < self.last_measured_line < self.last_instruction
+        is_introduction = has_steps_after_ingredients or index < self.last_steps_heading
+        return not is_introduction or line.text.lower().startswith(("preheat", "heat", "oven"))
 
     def is_unmarked_section(self, index: int) -> bool:
         """Recognize a heading such as "FISH" by how it differs from the list below it."""
@@ -212,8 +223,16 @@ class RoleAssigner:
             return False
         if index < self.last_steps_heading:
             return True
-        if any(other.kind is Kind.MEASURED for other in self.get_rest_of_block(index)[:2]):
+        rest_of_block = self.get_rest_of_block(index)
+        if any(other.kind is Kind.MEASURED for other in rest_of_block[:2]):
             return True
+        if (
+            line.kind is Kind.PROSE
+            and starts_with_food(line)
+            and not line.text.endswith((".", "。"))
+        ):
+            is_before_items = all(other.kind is Kind.FRAGMENT for other in rest_of_block)
+            return is_before_items or line.marker is Marker.BULLET
         is_sentence = line.kind is Kind.INSTRUCTION or line.text.endswith((".", "。"))
         return line.marker is Marker.BULLET and (line.kind is Kind.PROSE or not is_sentence)
 
@@ -232,5 +251,6 @@ class RoleAssigner:
         follows_list = self.step_marker is not Marker.NONE and line.marker is Marker.NONE
         if follows_list and (line.starts_block or self.roles[-1] is Role.NOTE):
             has_more_steps = any(other.marker is self.step_marker for other in following[:1])
-            return Role.STEP if has_more_steps and line.kind is Kind.INSTRUCTION else Role.NOTE
+            is_list_open = has_more_steps or self.step_marker is not Marker.NUMBER
+            return Role.STEP if is_list_open and line.kind is Kind.INSTRUCTION else Role.NOTE
         return Role.STEP

@@ -6,7 +6,7 @@ MAX_SERVINGS = 50
 COUNT_WORDS = {
     word: count
     for words in (
-        "one two three four five six seven eight nine ten".split(),
+        ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"],
         "一二三四五六七八九十",
     )
     for count, word in enumerate(words, start=1)

@@ -1,13 +1,14 @@
 """Builds a draft from a transcript of somebody talking while they cook."""
 
 from collections.abc import Callable
+from dataclasses import replace
 from typing import Protocol
 
 from okawari.imports.structuring import english_speech, japanese_speech
 from okawari.imports.structuring.draft import Draft
 from okawari.imports.structuring.english_mentions import find_english_mentions
 from okawari.imports.structuring.japanese_mentions import find_japanese_mentions
-from okawari.imports.structuring.lines import INVISIBLE_CHARACTERS
+from okawari.imports.structuring.lines import normalize_line_breaks
 from okawari.imports.structuring.mentions import Mention, merge_mentions
 from okawari.imports.structuring.servings import find_servings
 from okawari.imports.structuring.words import JAPANESE_CHARACTER
@@ -20,7 +21,8 @@ class SpeechRules(Protocol):
 
     def split_utterances(self, transcript: str) -> list[str]: ...
     def remove_fillers(self, utterance: str) -> str: ...
-    def find_title(self, utterance: str) -> tuple[str, str] | None: ...
+    def find_title(self, utterance: str, *, is_opening: bool) -> tuple[str, str] | None: ...
+    def starts_with_correction(self, utterance: str) -> bool: ...
     def introduces_list(self, utterance: str) -> bool: ...
     def has_action(self, utterance: str) -> bool: ...
     def is_aside(self, utterance: str, mentions: list[Mention]) -> bool: ...
@@ -40,14 +42,15 @@ def list_mentioned_ingredients(text: str) -> list[str]:
 
 
 def structure_transcript(transcript: str) -> Draft:
-    text = INVISIBLE_CHARACTERS.sub("", "\n".join(transcript.splitlines()))
+    text = normalize_line_breaks(transcript)
     rules, find_mentions = select_rules(text)
     draft = Draft(servings=find_servings(text))
     all_mentions: list[Mention] = []
     asides: list[str] = []
     for spoken_utterance in rules.split_utterances(text):
         utterance = rules.remove_fillers(spoken_utterance)
-        if not draft.title and (announcement := rules.find_title(utterance)):
+        is_opening = not draft.steps and not all_mentions and len(asides) <= 1
+        if not draft.title and (announcement := rules.find_title(utterance, is_opening=is_opening)):
             draft.title, remainder = announcement
             utterance = rules.remove_fillers(remainder)
         if not utterance.strip(".。!！ "):
@@ -56,7 +59,8 @@ def structure_transcript(transcript: str) -> Draft:
         if rules.is_aside(utterance, mentions):
             asides.append(utterance)
             continue
-        all_mentions += mentions
+        is_correction = rules.starts_with_correction(utterance)
+        all_mentions += [replace(mention, is_correction=is_correction) for mention in mentions]
         is_list_item = not draft.steps or rules.introduces_list(utterance)
         if rules.has_action(utterance) or not is_list_item:
             draft.steps.append(utterance)

@@ -13,6 +13,9 @@ TITLE_LABEL = re.compile(
 )
 TRAILING_PARENTHESES = re.compile(r"[(（][^()（）]*[)）]$")
 GREETING = re.compile(r"(?:hi|hey|hello|ok|okay|fwd?|dear)\b|こんにちは|お疲れ", re.IGNORECASE)
+CHAT_ENDING = re.compile(
+    r"(?:[よねす]|[!！?？]|\bx+|\blol)\W{0,6}$|\b(?:here's|here is|recipe)\b", re.IGNORECASE
+)
 BODY_KINDS = (Kind.INGREDIENTS_HEADING, Kind.STEPS_HEADING, Kind.MEASURED)
 
 
@@ -26,8 +29,15 @@ def find_title_index(lines: list[Line]) -> int | None:
     if not candidates:
         return None
     if lines[0].relative_height is None:
-        return candidates[0]
+        return min(
+            candidates, key=lambda index: is_chat(lines[index].text) and index + 1 in candidates
+        )
     return max(candidates, key=lambda index: score_recognized_title(lines[index]))
+
+
+def is_chat(text: str) -> bool:
+    """Recognize the message that comes before a forwarded recipe."""
+    return CHAT_ENDING.search(text) is not None and not TITLE_LABEL.match(text)
 
 
 def can_be_title(line: Line, *, is_first: bool) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from itertools import pairwise
 
 from okawari.imports.vocabulary import ENGLISH, JAPANESE, create_alternation
 
@@ -27,6 +28,7 @@ def inflect_verbs(verbs: frozenset[str]) -> frozenset[str]:
 
 FOODS = inflect_nouns(ENGLISH["foods"])
 FOOD_SUFFIXES = inflect_nouns(ENGLISH["food_suffixes"])
+COMPOUND_HEADS = FOOD_SUFFIXES | inflect_nouns(ENGLISH["compound_heads"])
 UNITS = inflect_nouns(ENGLISH["units"]) | ENGLISH["unit_abbreviations"]
 VAGUE_AMOUNTS = inflect_nouns(ENGLISH["vague_amounts"])
 TIME_AND_HEAT_UNITS = inflect_nouns(ENGLISH["time_and_heat_units"])
@@ -52,7 +54,7 @@ def contains_food(text: str) -> bool:
     if is_japanese(text):
         return JAPANESE_FOOD.search(normalize_text(text)) is not None
     words = split_words(text)
-    pairs = map(" ".join, zip(words, words[1:], strict=False))
+    pairs = map(" ".join, pairwise(words))
     return not FOODS.isdisjoint([*words, *pairs])
 
 

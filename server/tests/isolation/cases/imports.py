@@ -1,0 +1,2 @@
+PUBLIC_OPERATIONS = ["importPhoto", "importVoice", "importText"]
+UNSCOPED_OPERATIONS = ["getImportQuota"]
