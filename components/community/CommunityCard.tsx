@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from "@/components/Skeleton"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
 import { useAuthorName } from "@/hooks/community/useAuthorName"
-import type { RecipeSummary } from "@/hooks/queries/useCommunityRecipes"
+import type { ListedRecipe } from "@/hooks/queries/useCommunityRecipes"
 import { useRootNavigation } from "@/hooks/useRootNavigation"
 import { spacing } from "@/theme/metrics"
 
@@ -19,7 +19,7 @@ const COVER_HEIGHT = 136
 const GUTTER = spacing.md
 
 interface CommunityCardProps {
-  recipe: RecipeSummary
+  recipe: ListedRecipe
   column: "left" | "right" | "only"
 }
 
@@ -56,10 +56,10 @@ export function CommunityCard({ recipe, column }: CommunityCardProps): ReactElem
   )
 }
 
-export function CommunitySkeleton({ rowCount }: { rowCount: number }): ReactElement {
+export function CommunitySkeleton(): ReactElement {
   return (
     <Skeleton>
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
+      {Array.from({ length: 3 }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.skeletonRow}>
           {["left", "right"].map((column) => (
             <View key={column} style={styles.skeletonCell}>

@@ -1,24 +1,24 @@
-import { type ReactElement, useState } from "react"
+import type { FlashListRef } from "@shopify/flash-list"
+import { type ReactElement, useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { Chip, ChipRow } from "@/components/Chip"
 import { EmptyState, ErrorState, NoResults } from "@/components/EmptyState"
-import { Notice } from "@/components/Notice"
+import { NextPageStatus } from "@/components/groups/NextPageStatus"
 import { ScreenList } from "@/components/ScreenList"
 import { SearchField } from "@/components/SearchField"
 import { useCommunitySearch } from "@/hooks/community/useCommunitySearch"
 import { usePullToRefresh } from "@/hooks/usePullToRefresh"
-import { useCommunityRecipes } from "@/hooks/queries/useCommunityRecipes"
+import { type ListedRecipe, useCommunityRecipes } from "@/hooks/queries/useCommunityRecipes"
 import { useAccount } from "@/hooks/useAccount"
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { useIsOffline } from "@/hooks/useIsOffline"
 import { getErrorMessage } from "@/services/api/getErrorMessage"
 import { PAGE_MARGIN, spacing } from "@/theme/metrics"
 
 import { CommunityCard, CommunitySkeleton } from "./CommunityCard"
 import { CommunityInvitation } from "./CommunityInvitation"
-
-const MAX_GRID_FONT_SCALE = 1.4
 
 /** The Community section of the Recipes tab, for a `Screen` with the fixed layout. */
 export function CommunityList(): ReactElement {
@@ -61,13 +61,15 @@ function CommunityGrid({
 }): ReactElement {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
-  const isGrid = useWindowDimensions().fontScale <= MAX_GRID_FONT_SCALE
+  const isGrid = !useIsNarrow()
   const recipes = useCommunityRecipes(query, isOfficial)
   const refreshProps = usePullToRefresh(recipes.refetch)
+  const list = useRef<FlashListRef<ListedRecipe>>(null)
+  useEffect(() => list.current?.scrollToTop(), [query, isOfficial])
   const errorMessage = recipes.error && getErrorMessage(recipes.error, t)
 
   function renderEmptyState(): ReactElement {
-    if (recipes.isPending) return <CommunitySkeleton rowCount={3} />
+    if (recipes.isPending) return <CommunitySkeleton />
     if (errorMessage) {
       const message = query && isOffline ? t("community.list.offlineSearch") : errorMessage
       return <ErrorState message={message} onRetry={() => void recipes.refetch()} />
@@ -82,17 +84,9 @@ function CommunityGrid({
     )
   }
 
-  function renderFooter(): ReactElement | null {
-    if (recipes.isFetchingNextPage) return <CommunitySkeleton rowCount={1} />
-    if (!recipes.isFetchNextPageError || !errorMessage) return null
-    const retry = { label: t("common.retry"), onPress: () => void recipes.fetchNextPage() }
-    return <Notice tone="error" message={errorMessage} actions={[retry]} />
-  }
-
   return (
     <ScreenList
-      // A new search starts at the top.
-      key={`${isOfficial} ${query}`}
+      ref={list}
       {...refreshProps}
       data={recipes.data}
       numColumns={isGrid ? 2 : 1}
@@ -104,7 +98,7 @@ function CommunityGrid({
         />
       )}
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={<NextPageStatus query={recipes} />}
       onEndReached={() => {
         if (recipes.hasNextPage) void recipes.fetchNextPage({ cancelRefetch: false })
       }}

@@ -40,6 +40,7 @@ export function createFakeArchiveFiles(): FakeArchiveFiles {
       }
     },
     deleteFile: () => undefined,
+    deleteTemporaryFiles: () => undefined,
   }
   return files
 }

@@ -100,6 +100,9 @@ function parseDirectory(directory: DataView, entryCount: number): EntryHeader[] 
     const nameStart = start + CENTRAL_HEADER.size
     const extraStart = nameStart + directory.getUint16(start + 28, true)
     const extraEnd = extraStart + directory.getUint16(start + 30, true)
+    if (extraEnd > directory.byteLength) {
+      throw new ArchiveError("corrupt", `Header at offset=${start} ends past the directory`)
+    }
     const name = new Uint8Array(
       directory.buffer,
       directory.byteOffset + nameStart,

@@ -19,10 +19,17 @@ const mapSchemaOrgNode: RecipeFormat["mapRecipe"] = (recipe, labels) => ({
 })
 
 const FORMATS: RecipeFormat[] = [
-  { distinctiveKeys: ["slug", "recipe_ingredient", "orgURL"], mapRecipe: mapMealieRecipe },
+  {
+    distinctiveKeys: ["slug", "recipe_ingredient", "recipeServings", "orgURL"],
+    mapRecipe: mapMealieRecipe,
+  },
   { distinctiveKeys: ["recipeIngredient", "recipeInstructions"], mapRecipe: mapSchemaOrgNode },
   { extension: ".paprikarecipe", distinctiveKeys: ["directions"], mapRecipe: mapPaprikaRecipe },
-  { extension: ".melarecipe", distinctiveKeys: ["wantToCook"], mapRecipe: mapMelaRecipe },
+  {
+    extension: ".melarecipe",
+    distinctiveKeys: ["wantToCook", "instructions"],
+    mapRecipe: mapMelaRecipe,
+  },
   { extension: ".crumb", distinctiveKeys: ["defaultScale"], mapRecipe: mapCroutonRecipe },
 ]
 

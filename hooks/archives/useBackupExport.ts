@@ -34,8 +34,9 @@ export function useBackupExport(): BackupExport {
         // An incomplete backup is explained before the user decides whether to keep it.
         if (file.missingMediaCount === 0) await shareFile(file)
       }),
-    shareBackup: async () => {
-      if (backup) await shareFile(backup)
-    },
+    shareBackup: () =>
+      runTask(async () => {
+        if (backup) await shareFile(backup)
+      }),
   }
 }

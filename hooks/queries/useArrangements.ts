@@ -5,15 +5,17 @@ import { useAccount } from "@/hooks/useAccount"
 import { useServices } from "@/hooks/useServices"
 import { getData } from "@/services/api/createApi"
 
-import type { RecipeSummary } from "./useCommunityRecipes"
+import type { ListedRecipe } from "./useCommunityRecipes"
+
+export const ARRANGEMENTS_KEY = ["recipes", "arrangements"]
 
 export function useArrangements(
   recipeId: string,
   isEnabled = true,
-): UseInfiniteQueryResult<{ items: RecipeSummary[]; totalCount: number }> {
+): UseInfiniteQueryResult<{ items: ListedRecipe[]; totalCount: number }> {
   const { api } = useServices()
   return useInfiniteQuery({
-    queryKey: ["recipes", "arrangements", recipeId],
+    queryKey: [...ARRANGEMENTS_KEY, recipeId],
     queryFn: ({ pageParam: offset, signal }) => {
       const params = { path: { recipe_id: recipeId }, query: { offset } }
       return getData(api.GET("/recipes/{recipe_id}/arrangements", { params, signal }))

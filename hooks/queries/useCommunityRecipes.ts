@@ -10,21 +10,18 @@ import type { components } from "@/services/api/generated/schema"
 
 import { TRANSIENT_QUERY_OPTIONS } from "./useServerRecipe"
 
-export type RecipeSummary = components["schemas"]["RecipeSummary"]
+export type ListedRecipe = components["schemas"]["ListedRecipe"]
 
-export const communityKeys = {
-  all: ["community"] as const,
-  list: (query: string, official: boolean) => ["community", query, official] as const,
-}
+export const COMMUNITY_KEY = ["community"]
 
 export function useCommunityRecipes(
   query: string,
   official: boolean,
-): UseInfiniteQueryResult<RecipeSummary[]> {
+): UseInfiniteQueryResult<ListedRecipe[]> {
   const { api } = useServices()
   return useInfiniteQuery({
     ...(query !== "" && TRANSIENT_QUERY_OPTIONS),
-    queryKey: communityKeys.list(query, official),
+    queryKey: [...COMMUNITY_KEY, query, official],
     queryFn: ({ pageParam: cursor, signal }) =>
       getData(
         api.GET("/community/recipes", { params: { query: { query, official, cursor } }, signal }),

@@ -10,12 +10,13 @@ export const community: Translation<"community"> = {
     search: "料理名・材料・タグで検索",
     all: "すべて",
     emptyTitle: "まだレシピがありません",
-    emptyMessage: "レシピの編集画面で公開範囲を「コミュニティ」にすると、ここに並びます。",
-    offlineSearch: "コミュニティの検索には通信が必要です。",
+    emptyMessage: "レシピの編集画面で「みんなに公開」を選ぶと、ここに並びます。",
+    offlineSearch: "「みんなのレシピ」の検索には通信が必要です。",
   },
   guest: {
     title: "みんなの台所をのぞいてみよう",
-    message: "ログインすると無料でコミュニティを使えます。今の記録もそのまま引き継がれます。",
+    message:
+      "ログインすると「みんなのレシピ」を無料で見られます。今の記録もそのまま引き継がれます。",
     browse: "新しい料理に出会う",
     browseHint: "公式レシピと、みんなの家庭料理",
     favorite: "お気に入りに保存",
@@ -34,7 +35,7 @@ export const community: Translation<"community"> = {
     unavailable: "ほかのレシピのアレンジ",
   },
   arrangements: {
-    title: "アレンジ（{{count, number}}）",
+    title: "みんなのアレンジ（{{count, number}}）",
     titleWithoutCount: "アレンジ",
     intro: "「{{title}}」から生まれたレシピ",
     emptyTitle: "まだアレンジはありません",

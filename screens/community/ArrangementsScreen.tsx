@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native"
 
 import { CardSegment } from "@/components/Card"
 import { Cover } from "@/components/Cover"
-import { EmptyState, ErrorState } from "@/components/EmptyState"
+import { EmptyState } from "@/components/EmptyState"
+import { NextPageStatus } from "@/components/groups/NextPageStatus"
+import { QueryFallback } from "@/components/groups/QueryFallback"
 import { ListRow } from "@/components/ListRow"
 import { Screen } from "@/components/Screen"
 import { ScreenList } from "@/components/ScreenList"
@@ -17,7 +19,6 @@ import { usePullToRefresh } from "@/hooks/usePullToRefresh"
 import { useArrangements } from "@/hooks/queries/useArrangements"
 import { useRecord } from "@/hooks/useRecords"
 import type { StackScreenProps } from "@/navigation/routes"
-import { getErrorMessage } from "@/services/api/getErrorMessage"
 import { spacing } from "@/theme/metrics"
 
 export function ArrangementsScreen({
@@ -28,7 +29,8 @@ export function ArrangementsScreen({
   const { recipeId } = route.params
   const original = useRecord("recipes", recipeId)
   const getAuthorName = useAuthorName()
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useArrangements(recipeId)
+  const query = useArrangements(recipeId)
+  const { data, refetch, hasNextPage, fetchNextPage } = query
   const refreshProps = usePullToRefresh(refetch)
   const items = data?.items ?? []
   const title = data
@@ -45,8 +47,7 @@ export function ArrangementsScreen({
         />
       )
     }
-    if (!error) return <SkeletonRows rowCount={3} />
-    return <ErrorState message={getErrorMessage(error, t)} onRetry={() => void refetch()} />
+    return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={3} />} />
   }
 
   return (
@@ -63,6 +64,7 @@ export function ArrangementsScreen({
           ) : null
         }
         ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={<NextPageStatus query={query} />}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
             <ListRow

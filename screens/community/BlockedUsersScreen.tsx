@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next"
 
 import { CardSegment } from "@/components/Card"
 import { BlockedUserRow } from "@/components/community/BlockedUserRow"
-import { EmptyState, ErrorState } from "@/components/EmptyState"
+import { EmptyState } from "@/components/EmptyState"
+import { QueryFallback } from "@/components/groups/QueryFallback"
 import { Screen } from "@/components/Screen"
 import { ScreenList } from "@/components/ScreenList"
 import { SkeletonRows } from "@/components/Skeleton"
@@ -11,11 +12,11 @@ import { StackHeader } from "@/components/StackHeader"
 import { OfflineBadge } from "@/components/sync/OfflineBadge"
 import { usePullToRefresh } from "@/hooks/usePullToRefresh"
 import { useBlockedUsers } from "@/hooks/queries/useBlockedUsers"
-import { getErrorMessage } from "@/services/api/getErrorMessage"
 
 export function BlockedUsersScreen(): ReactElement {
   const { t } = useTranslation()
-  const { data: users, error, refetch } = useBlockedUsers()
+  const query = useBlockedUsers()
+  const { data: users, refetch } = query
   const refreshProps = usePullToRefresh(refetch)
 
   function renderEmptyState(): ReactElement {
@@ -28,8 +29,7 @@ export function BlockedUsersScreen(): ReactElement {
         />
       )
     }
-    if (!error) return <SkeletonRows rowCount={2} />
-    return <ErrorState message={getErrorMessage(error, t)} onRetry={() => void refetch()} />
+    return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={2} />} />
   }
 
   return (

@@ -17,6 +17,8 @@ export async function exportBackup(
   options: TaskOptions,
 ): Promise<BackupFile> {
   const { account, device } = services
+  // The previous backup was kept until now, since the app that received it may read it later.
+  device.archiveFiles.deleteTemporaryFiles()
   const file = device.archiveFiles.createTemporaryFile(`okawari-${toCalendarDate(new Date())}.zip`)
   try {
     const result = await writeBackup(getJournal(services), createZipWriter(file.append), {

@@ -1,4 +1,4 @@
-import { File, FileMode, Paths } from "expo-file-system"
+import { Directory, File, FileMode, Paths } from "expo-file-system"
 
 export interface FileReader {
   size: number
@@ -18,7 +18,10 @@ export interface ArchiveFiles {
   /** Creates or replaces the file `name` in the cache directory. */
   createTemporaryFile: (name: string) => FileWriter
   deleteFile: (uri: string) => void
+  deleteTemporaryFiles: () => void
 }
+
+const getTemporaryDirectory = (): Directory => new Directory(Paths.cache, "archives")
 
 export const expoArchiveFiles: ArchiveFiles = {
   async openReader(uri) {
@@ -35,8 +38,8 @@ export const expoArchiveFiles: ArchiveFiles = {
   },
 
   createTemporaryFile(name) {
-    const file = new File(Paths.cache, name)
-    file.create({ overwrite: true })
+    const file = new File(getTemporaryDirectory(), name)
+    file.create({ overwrite: true, intermediates: true })
     const handle = file.open(FileMode.WriteOnly)
     return {
       append: (bytes) => handle.writeBytes(bytes),
@@ -50,5 +53,10 @@ export const expoArchiveFiles: ArchiveFiles = {
   deleteFile(uri) {
     const file = new File(uri)
     if (file.exists) file.delete()
+  },
+
+  deleteTemporaryFiles() {
+    const directory = getTemporaryDirectory()
+    if (directory.exists) directory.delete()
   },
 }

@@ -25,26 +25,29 @@ RETURN translate(
 """
 
 # Bigrams find two-character Japanese words. Trigrams keep English selective, where most bigrams
-# occur in most recipes. The high cost makes the planner use the index instead of calling this.
+# occur in most recipes. Hashes index faster than text, and the search rechecks every candidate.
+# The high cost makes the planner use the index instead of calling this for each row.
 GET_TEXT_NGRAMS = """
-CREATE FUNCTION get_text_ngrams(search_text text) RETURNS bytea[]
-LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 100000
-RETURN ARRAY(
-    SELECT DISTINCT convert_to(substr(word, start, size), 'UTF8')
-    FROM string_to_table(search_text, ' ') AS word,
-        generate_series(1, length(word)) AS start,
-        unnest(ARRAY[1, 2, 3]) AS size
+CREATE FUNCTION get_text_ngrams(search_text text) RETURNS integer[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+RETURN (
+    SELECT array_agg(hashtext(first))
+        || array_agg(hashtext(first || second)) FILTER (WHERE second <> ' ')
+        || array_agg(hashtext(first || second || third))
+            FILTER (WHERE second <> ' ' AND third <> ' ')
+    FROM string_to_array(search_text, NULL) AS characters,
+        unnest(characters, characters[2:], characters[3:]) AS ngram(first, second, third)
+    WHERE first <> ' '
 )
 """
 
 # A word's trigrams, or the word itself when it is shorter.
 GET_QUERY_NGRAMS = """
-CREATE FUNCTION get_query_ngrams(query text) RETURNS bytea[]
+CREATE FUNCTION get_query_ngrams(query text) RETURNS integer[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ARRAY(
-    SELECT convert_to(substr(word, start, 3), 'UTF8')
-    FROM string_to_table(normalize_search_text(query), ' ') AS word,
-        generate_series(1, greatest(length(word) - 2, 1)) AS start
+    SELECT hashtext(substr(word, generate_series(1, greatest(length(word) - 2, 1)), 3))
+    FROM unnest(string_to_array(normalize_search_text(query), ' ')) AS word
     WHERE word <> ''
 )
 """
@@ -54,7 +57,7 @@ CREATE FUNCTION get_query_patterns(query text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ARRAY(
     SELECT '%' || regexp_replace(word, '([%_\\])', '\\\1', 'g') || '%'
-    FROM string_to_table(normalize_search_text(query), ' ') AS word
+    FROM unnest(string_to_array(normalize_search_text(query), ' ')) AS word
 )
 """
 

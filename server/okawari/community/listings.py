@@ -29,7 +29,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from okawari.community.models import CommunityListing
 from okawari.community.recipes import IS_AUTHOR_UNBLOCKED, SUMMARY_COLUMNS
-from okawari.community.schemas import CommunityFilter, CommunityPage, RecipeSummary
+from okawari.community.schemas import CommunityFilter, CommunityPage, ListedRecipe
 from okawari.records.models import Recipe
 from okawari.records.visibility import is_published
 
@@ -55,7 +55,7 @@ async def get_community_page(
     if query and len(rows) <= PAGE_SIZE:
         rows = await fetch_rows("use_index")
     return CommunityPage(
-        items=[RecipeSummary.model_validate(row) for row in rows[:PAGE_SIZE]],
+        items=[ListedRecipe.model_validate(row) for row in rows[:PAGE_SIZE]],
         next_cursor=rows[PAGE_SIZE - 1].sequence_number if len(rows) > PAGE_SIZE else None,
     )
 

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from okawari.account.models import User
-from okawari.community.schemas import ArrangementPage, RecipeSummary, VisibleRecipe
+from okawari.community.schemas import ArrangementPage, ListedRecipe, VisibleRecipe
 from okawari.errors import NotFoundError
 from okawari.records.models import Recipe
 from okawari.records.visibility import is_published, is_shared_with, is_visible_to
@@ -67,7 +67,7 @@ async def list_shared_arrangements(
     total_count = rows[0].total_count if rows else 0
     next_offset = offset + len(rows)
     return ArrangementPage(
-        items=[RecipeSummary.model_validate(row) for row in rows],
+        items=[ListedRecipe.model_validate(row) for row in rows],
         total_count=total_count,
         next_offset=next_offset if next_offset < total_count else None,
     )

@@ -18,7 +18,7 @@ class CommunityFilter(Schema):
     cursor: int = Field(default=MAX_SEQUENCE_NUMBER, ge=0, le=MAX_SEQUENCE_NUMBER)
 
 
-class RecipeSummary(Schema):
+class ListedRecipe(Schema):
     id: UUID
     title: str
     photo_url: str | None
@@ -27,12 +27,12 @@ class RecipeSummary(Schema):
 
 
 class CommunityPage(Schema):
-    items: list[RecipeSummary]
+    items: list[ListedRecipe]
     next_cursor: int | None
 
 
 class ArrangementPage(Schema):
-    items: list[RecipeSummary]
+    items: list[ListedRecipe]
     total_count: int
     next_offset: int | None
 
