@@ -109,7 +109,8 @@ interface DragAreaProps {
 function DragArea({ region, onDrag, ...viewProps }: DragAreaProps): ReactElement {
   const startRegion = useRef(region)
   const gesture = usePanGesture({
-    runOnJS: true,
+    // The callbacks set React state, so they must not become worklets.
+    disableReanimated: true,
     minDistance: 1,
     onBegin: () => {
       startRegion.current = region

@@ -28,7 +28,9 @@ export function PageStrip({ importPages }: { importPages: ImportPages }): ReactE
           onPress={() => selectPage(page.id)}
           style={[styles.tile, page === selectedPage && styles.selected]}
         >
-          <Image source={{ uri: page.image.uri }} alt="" style={styles.image} />
+          <View aria-hidden>
+            <Image source={{ uri: page.image.uri }} style={styles.image} />
+          </View>
         </Touchable>
       ))}
       {pages.length < LIMITS.importPhotoCount && (

@@ -1,5 +1,5 @@
 import { Image } from "expo-image"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import {
@@ -49,6 +49,10 @@ export function ZoomablePhoto({
   const offsetX = useSharedValue(0)
   const offsetY = useSharedValue(0)
 
+  useEffect(() => {
+    if (!isZoomed) scale.set(withTiming(1, { duration: MOTION_DURATION_MS }))
+  }, [isZoomed, scale])
+
   function clampOffset(offset: number, length: number): number {
     "worklet"
     const maxOffset = (length * (scale.get() - 1)) / 2
@@ -69,7 +73,7 @@ export function ZoomablePhoto({
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     onActivate: () => {
-      scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE, { duration: MOTION_DURATION_MS }))
+      if (!isZoomed) scale.set(withTiming(DOUBLE_TAP_SCALE, { duration: MOTION_DURATION_MS }))
       scheduleOnRN(onZoomChange, !isZoomed)
     },
   })

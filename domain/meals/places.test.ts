@@ -1,6 +1,6 @@
 import { buildRecord } from "@/tests/buildRecord"
 
-import { listPlaces } from "./places"
+import { listPlaces, listRevisitEdits, searchPlaces } from "./places"
 
 const buildVisit = (restaurantName: string | null, fields = {}) =>
   buildRecord("meal_records", { date: "2027-03-10", kind: "out", restaurantName, ...fields })
@@ -22,4 +22,15 @@ test("a place is one to revisit when any of its meals has the flag", () => {
 
 test("home meals and unnamed restaurants are not places", () => {
   expect(listPlaces([buildVisit(null), buildVisit("Ume", { kind: "home" })])).toEqual([])
+})
+
+test("a search for a place ignores accents", () => {
+  const places = listPlaces([buildVisit("Café Río"), buildVisit("Ume")])
+  expect(searchPlaces(places, "cafe rio").map(({ name }) => name)).toEqual(["Café Río"])
+})
+
+test("clearing a place's flag clears it on every meal that has it", () => {
+  const meals = [true, false, true].map((wantRevisit) => buildVisit("Ume", { wantRevisit }))
+  const edits = listRevisitEdits(listPlaces(meals)[0]!, false)
+  expect(edits.map(({ id }) => id)).toEqual([meals[0]!.id, meals[2]!.id])
 })

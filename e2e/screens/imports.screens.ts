@@ -45,7 +45,8 @@ test("photo import", async ({ phone }) => {
 test("photo import with none left", async ({ phone }) => {
   const count = { importsMonth: (await phone.getDate()).slice(0, 7), importsUsedThisMonth: 5 }
   await phone.page.evaluate(
-    (value) => window.okawari.device.cacheStorage.setItem("store/device/guestImportCount", value),
+    (value) =>
+      window.okawari.services.device.cacheStorage.setItem("store/device/guestImportCount", value),
     JSON.stringify(count),
   )
   await phone.restart()

@@ -1,4 +1,5 @@
 import type { Phone } from "../support/Phone"
+import { signIn } from "../support/signIn"
 import { expect, test } from "../support/test"
 
 const SAMPLES = {
@@ -182,4 +183,21 @@ test("seasonal ingredients", async ({ phone }) => {
   await phone.navigate("SeasonalDetail", { ingredientId: "broccoli" })
   await phone.capture("seasonal-detail", "default")
   await phone.captureLongContent("seasonal-detail")
+})
+
+test("a meal that the server rejects, and the timeline offline", async ({ phone }) => {
+  const { t } = phone
+  const text = SAMPLES[phone.language]
+  await signIn(phone)
+  const overlongTitle = text.long.repeat(3)
+  const meal = await phone.createRecord("meal_records", {
+    date: await phone.getDate(),
+    title: overlongTitle,
+  })
+  await phone.navigate("MealDetail", { mealId: meal.id })
+  await expect(phone.getButton(t("common.retry"))).toBeVisible()
+  await phone.capture("meal-detail", "sync-failed")
+  await phone.setOffline(true)
+  await phone.openTab("Meals")
+  await phone.capture("meals-timeline", "offline")
 })

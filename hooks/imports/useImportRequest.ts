@@ -6,7 +6,7 @@ export type ImportRequestState =
 interface ImportRequest {
   state: ImportRequestState
   /** Does nothing while another operation is running. */
-  run(operation: (signal: AbortSignal) => Promise<void>): Promise<void>
+  run(operation: (signal: AbortSignal) => Promise<void>): void
   /** Cancels the running operation, or dismisses the failure. */
   reset(): void
 }
@@ -20,13 +20,13 @@ export function useImportRequest(): ImportRequest {
 
   return {
     state,
-    async run(operation) {
+    run(operation) {
       if (controllerRef.current) return
       const controller = new AbortController()
       controllerRef.current = controller
       setState({ status: "running" })
       // After a success the state stays "running", while the editor replaces the screen.
-      await operation(controller.signal).catch((error: unknown) => {
+      operation(controller.signal).catch((error: unknown) => {
         if (controller.signal.aborted) return
         controllerRef.current = null
         setState({ status: "failed", error })

@@ -19,11 +19,11 @@ import { useOpenDraft } from "./useOpenDraft"
 
 interface PhotoImport {
   state: ImportRequestState
-  startImport(): Promise<void>
+  startImport(): void
   /** Returns to the photos, cancelling the request if it is running. */
   resetImport(): void
   /** Opens the editor with the photos alone. It needs no connection and uses no import. */
-  saveWithoutImport(): Promise<void>
+  saveWithoutImport(): void
 }
 
 export function usePhotoImport(pages: ImportPage[]): PhotoImport {

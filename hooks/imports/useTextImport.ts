@@ -18,7 +18,7 @@ interface TextImport {
   changeText(text: string): void
   pasteText(): Promise<void>
   clearText(): void
-  startImport(): Promise<void>
+  startImport(): void
   cancelImport(): void
 }
 
@@ -60,9 +60,9 @@ export function useTextImport(): TextImport {
         actions: [{ label: t("common.undo"), onPress: () => changeText(text) }],
       })
     },
-    async startImport() {
+    startImport() {
       if (text.trim() === "") setEmptyError(t("imports.text.required"))
-      else if (!lengthError) await request.run(importText)
+      else if (!lengthError) request.run(importText)
     },
   }
 }

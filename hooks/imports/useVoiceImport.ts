@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useStore } from "zustand"
@@ -20,7 +20,7 @@ export interface VoiceImport extends DictationState {
   startListening(): Promise<void>
   pauseListening(): Promise<void>
   confirmStartOver(): void
-  startImport(): Promise<void>
+  startImport(): void
   cancelImport(): void
 }
 
@@ -33,6 +33,7 @@ export function useVoiceImport(): VoiceImport {
   const openDraft = useOpenDraft()
   const openMenu = useMenu()
   const [dictation] = useState(() => new Dictation(device.speechRecognition, media))
+  const navigation = useNavigation()
   const isFocused = useIsFocused()
   const isVisible = useIsAppActive() && isFocused
 
@@ -61,7 +62,9 @@ export function useVoiceImport(): VoiceImport {
     requestState: request.state,
     async startListening() {
       request.reset()
-      if (access.support && (await access.requestAccess())) dictation.start(access.support)
+      const isGranted = await access.requestAccess()
+      // The user may have left while the permission was being read.
+      if (isGranted && access.support && navigation.isFocused()) dictation.start(access.support)
     },
     pauseListening: () => dictation.pause(),
     confirmStartOver: () =>

@@ -19,7 +19,7 @@ export const imports: Translation<"imports"> = {
     exhausted: "次は{{date}}から使えます",
     exhaustedMessage:
       "今月の写真読み取り{{limit}}回を使い切りました。{{date}}にまた{{limit}}回使えるようになります。",
-    hint: "成功したときだけ数えます。{{date}}にリセットされます。",
+    hint: "{{date}}にリセット。失敗した分は数えません。",
   },
   createDraft: "下書きを作る",
   creatingDraft: "作成中…",
@@ -29,7 +29,7 @@ export const imports: Translation<"imports"> = {
   photo: {
     introTitle: "紙のレシピを撮影",
     introMessage:
-      "印刷でも手書きでも、1つのレシピにつき{{count}}枚まで。明るい場所で平らに写すのがコツです。",
+      "印刷でも手書きでも、1つのレシピにつき{{count}}枚まで。明るい場所で平らに写しましょう。",
     manualHint: "写真の添付はいつでもできます",
     cropHint: "角をドラッグして、レシピの部分だけを囲みます。",
     rotate: "回転",

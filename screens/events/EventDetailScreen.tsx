@@ -57,13 +57,13 @@ function EventDetail({ event }: { event: MealEvent }): ReactElement {
       }
       footer={repeatAction && <Button icon="add" {...repeatAction} />}
     >
+      <SyncErrorNotice collection="events" recordId={event.id} />
       <DetailHeading title={event.title} note={event.note}>
         <IconCaption icon="calendar-outline" text={formatDate(event.date, "full")} />
         {event.yearly && <IconCaption icon="repeat" text={t("events.yearly")} />}
         <AudienceCaption groupIds={event.groupIds} />
         {event.groupIds.length > 0 && <OfflineBadge />}
       </DetailHeading>
-      <SyncErrorNotice collection="events" recordId={event.id} />
       <Section
         title={t("events.detail.meals")}
         action={

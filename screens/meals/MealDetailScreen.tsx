@@ -87,6 +87,7 @@ export function MealDetailScreen({
 
   return (
     <PhotoScreen title={title} photoUrls={meal.photoUrls} actions={actions} footer={footer}>
+      <SyncErrorNotice collection="meal_records" recordId={mealId} />
       <DetailHeading title={title} note={meal.note}>
         <IconCaption icon="calendar-outline" text={formatDate(meal.date, "full")} />
         <IconCaption
@@ -95,7 +96,6 @@ export function MealDetailScreen({
         />
         <AudienceCaption groupIds={meal.groupIds} />
       </DetailHeading>
-      <SyncErrorNotice collection="meal_records" recordId={mealId} />
       <MealLinks meal={meal} />
       {meal.photoUrls.length === 0 && (
         <Button

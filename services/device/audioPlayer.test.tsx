@@ -39,3 +39,11 @@ test("release frees the native player", () => {
   playback.release()
   expect(player.release).toHaveBeenCalled()
 })
+
+test("a player that is released while starting does not play", async () => {
+  const { player, playback } = loadAudio()
+  const start = playback.play()
+  playback.release()
+  await start
+  expect(player.play).not.toHaveBeenCalled()
+})
