@@ -14,7 +14,7 @@ interface CookingState {
 }
 
 const indexSchema = number().integer().min(0).required()
-const recipeSchema = object({
+const sessionRecipeSchema = object({
   recipeId: string().required(),
   title: string().defined(),
   servings: number().positive().required(),
@@ -34,7 +34,7 @@ export const useCookingStore = createPersistedStore<CookingState>({
   scope: "account",
   initialState: { session: EMPTY_SESSION, timers: [], isMuted: false },
   schema: object({
-    session: object({ recipes: array(recipeSchema).required(), activeIndex: indexSchema }),
+    session: object({ recipes: array(sessionRecipeSchema).required(), activeIndex: indexSchema }),
     timers: array(timerSchema).required(),
     isMuted: boolean().required(),
   }),

@@ -38,9 +38,15 @@ export function StepText({ step, onPressDuration }: StepTextProps): ReactElement
   )
 }
 
-/** Keeps the icon with the number, and the number with its unit. */
+const WORD_JOINER = "\u2060"
+const NO_BREAK_SPACE = "\u00a0"
+
+/** Keeps the icon with the number, and the number with its range and unit. */
 function preventBreaks(duration: string): string {
-  return `\u2060\u202f${duration.replace(/(\d) /g, "$1\u00a0")}`
+  const joinedText = duration
+    .replace(/(\d) /g, `$1${NO_BREAK_SPACE}`)
+    .replace(/[-–〜～分秒時]/g, `${WORD_JOINER}$&${WORD_JOINER}`)
+  return WORD_JOINER + NO_BREAK_SPACE + joinedText
 }
 
 const styles = StyleSheet.create({ duration: { textDecorationLine: "underline" } })

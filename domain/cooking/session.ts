@@ -1,4 +1,4 @@
-export const MAX_SESSION_RECIPE_COUNT = 3
+const MAX_SESSION_RECIPE_COUNT = 3
 
 export interface SessionRecipe {
   recipeId: string
@@ -17,13 +17,13 @@ export type NewSessionRecipe = Omit<SessionRecipe, "stepIndex">
 
 export const EMPTY_SESSION: CookingSession = { recipes: [], activeIndex: 0 }
 
-export function canAddRecipe(session: CookingSession, recipeId: string): boolean {
+export function hasCapacityFor(session: CookingSession, recipeId: string): boolean {
   return session.recipes.length < MAX_SESSION_RECIPE_COUNT || findIndex(session, recipeId) >= 0
 }
 
 /** Shows `recipe`, keeping its step if it is already open. A full session is returned unchanged. */
 export function addRecipe(session: CookingSession, recipe: NewSessionRecipe): CookingSession {
-  if (!canAddRecipe(session, recipe.recipeId)) return session
+  if (!hasCapacityFor(session, recipe.recipeId)) return session
   const activeIndex = findIndex(session, recipe.recipeId)
   if (activeIndex >= 0) return { ...updateRecipe(session, recipe.recipeId, recipe), activeIndex }
   return {

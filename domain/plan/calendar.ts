@@ -10,7 +10,7 @@ import {
   toLocalDate,
 } from "@/domain/dates/calendarDate"
 
-export const WEEK_DAY_COUNT = 7
+const WEEK_DAY_COUNT = 7
 
 /** Returns the seven days that contain `date`. Weeks start on today's weekday. */
 export function listWeekDates(date: CalendarDate, today: CalendarDate): CalendarDate[] {

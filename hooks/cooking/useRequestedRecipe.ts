@@ -2,7 +2,7 @@ import { useEffect, useMemo } from "react"
 
 import {
   addRecipe,
-  canAddRecipe,
+  hasCapacityFor,
   type CookingSession,
   type NewSessionRecipe,
   replaceRecipe,
@@ -37,16 +37,16 @@ export function useRequestedRecipe(
       },
     [recipe, servings],
   )
-  const hasRoom = newRecipe !== undefined && canAddRecipe(session, newRecipe.recipeId)
+  const hasCapacity = newRecipe !== undefined && hasCapacityFor(session, newRecipe.recipeId)
 
   useEffect(() => {
-    if (!hasRoom) return
+    if (!hasCapacity) return
     updateSession((current) => addRecipe(current, newRecipe))
     navigation.setParams(NO_REQUEST)
-  }, [hasRoom, navigation, newRecipe])
+  }, [hasCapacity, navigation, newRecipe])
 
   return {
-    waitingRecipe: hasRoom ? undefined : newRecipe,
+    waitingRecipe: hasCapacity ? undefined : newRecipe,
     request: (id, count) => navigation.setParams({ recipeId: id, servings: count }),
     replace(replacedId) {
       if (newRecipe) updateSession((current) => replaceRecipe(current, replacedId, newRecipe))

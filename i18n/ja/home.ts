@@ -5,7 +5,7 @@ export const home: Translation<"home"> = {
   openShopping: "買い物リスト",
   openShoppingWithCount: "買い物リスト、残り{{count}}件",
   openSettings: "設定",
-  logMeal: "ごはんを記録",
+  logMeal: "記録する",
   cantDecide: "迷ったら",
   today: {
     title: "今日の献立",

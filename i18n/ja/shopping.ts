@@ -3,7 +3,7 @@ import type { Translation } from "../translation"
 export const shopping: Translation<"shopping"> = {
   field: {
     label: "買うものを追加",
-    placeholder: "買うものを追加（例：レモン 2個）",
+    placeholder: "追加（例：レモン 2個）",
     submit: "リストに追加",
   },
   validation: {
@@ -28,14 +28,14 @@ export const shopping: Translation<"shopping"> = {
   added_other: "買い物リストに{{count}}件追加しました",
   viewList: "リストを見る",
   week: {
-    action: "1週間分を買う",
+    action: "週の買い物",
     alreadyAdded: "この週の材料は追加済みです",
     nothingPlanned: "この週の献立には、材料のあるレシピがありません",
     unreadable: "{{titles}}は非公開か削除済みのため、追加できませんでした。",
   },
   fromRecipe: {
     title: "買い物リストに追加",
-    hint: "家にあるものはチェックを外してください。",
+    hint: "家にあるものは外しましょう",
     list: "どのリストに入れる？",
     selectAll: "すべて選択",
     selectNone: "すべて解除",

@@ -1,8 +1,8 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import { buildGroup } from "@/tests/buildGroup"
-import { fillField, pressButton, pressControl, setSwitch } from "@/tests/controls"
+import { fillField, pressButton, pressControl } from "@/tests/controls"
 import { signIn } from "@/tests/createTestServices"
 import { navigate, openTab, renderApp } from "@/tests/renderApp"
 
@@ -239,7 +239,7 @@ describe("groups", () => {
     const { records, recipe, group } = await renderGroupPlan()
     await navigate("PlanEntryEditor", { initialFields: { recipeId: recipe.id, groupId: group.id } })
 
-    await setSwitch("Share this recipe with Family", isShared)
+    await fireEvent(screen.getByLabelText("Share this recipe with Family"), "valueChange", isShared)
     await pressButton("Add to plan")
 
     expect(records.get("recipes", recipe.id).visibility).toBe(visibility)
