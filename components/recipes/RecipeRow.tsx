@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { Badge } from "@/components/Badge"
 import { Cover } from "@/components/Cover"
@@ -11,12 +11,10 @@ import { getCookStats } from "@/domain/recipes/cookStats"
 import type { Recipe } from "@/domain/records/types"
 import { useCookStats } from "@/hooks/recipes/useCookStats"
 import { useDateFormat } from "@/hooks/useDateFormat"
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { spacing } from "@/theme/metrics"
 
 import { LabelBadge } from "./LabelBadge"
-
-/** Below this window width, in units of the text size, a badge beside the title squeezes it. */
-const MIN_WIDTH_FOR_TRAILING_BADGE = 350
 
 interface RecipeRowProps {
   recipe: Recipe
@@ -30,7 +28,7 @@ interface RecipeRowProps {
 export function RecipeRow({ recipe, caption, trailing, onPress }: RecipeRowProps): ReactElement {
   const { t } = useTranslation()
   const { formatDaysAgo } = useDateFormat()
-  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = useIsNarrow()
   const { cookCount, lastCookedAt, label } = getCookStats(useCookStats(), recipe.id)
 
   const history = lastCookedAt
@@ -47,7 +45,6 @@ export function RecipeRow({ recipe, caption, trailing, onPress }: RecipeRowProps
   ) : (
     <LabelBadge label={label} />
   )
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE
 
   return (
     <Touchable
@@ -77,5 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  texts: { flex: 1, gap: 1 },
+  texts: { flex: 1, gap: 2 },
 })

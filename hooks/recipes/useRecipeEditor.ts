@@ -95,10 +95,20 @@ export function useRecipeEditor(
     })
   }, [form, session])
 
+  function openSession(newSession: EditorSession): void {
+    form.reset(newSession.values)
+    setSession(newSession)
+    // Undo can be pressed after the editor has closed, when no effect runs.
+    if (!isSaved.current) updateAutosave(newSession)
+  }
+
   function discardAutosave(): void {
-    const freshSession = createSession(session.input)
-    form.reset(freshSession.values)
-    setSession(freshSession)
+    const discardedSession = { ...session, values: structuredClone(form.getValues()) }
+    openSession(createSession(session.input))
+    showToast({
+      message: t("recipes.autosave.discarded"),
+      actions: [{ label: t("common.undo"), onPress: () => openSession(discardedSession) }],
+    })
   }
 
   async function submitValues(values: RecipeFormValues): Promise<void> {

@@ -179,6 +179,22 @@ describe("sharing", () => {
     )
   })
 
+  test("on paper embeds the first photo", async () => {
+    const { device, services, records, recipeId } = await renderDetail()
+    await act(async () => {
+      const photoUrl = await services.media.addBytes(Uint8Array.of(0xff, 0xd8, 0xff), "photo")
+      records.update("recipes", recipeId, { photoUrls: [photoUrl] })
+    })
+
+    await selectMenuItem("Print")
+
+    await waitFor(() =>
+      expect(device.printer.documents).toEqual([
+        expect.stringContaining('"data:image/jpeg;base64,/9j/"'),
+      ]),
+    )
+  })
+
   test("reports a failure to print", async () => {
     const { device } = await renderDetail()
     device.printer.print = () => Promise.reject(new Error("No print service"))

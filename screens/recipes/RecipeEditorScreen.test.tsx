@@ -16,8 +16,8 @@ async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name }))
 }
 
-function enterText(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text)
+async function enterText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text)
 }
 
 async function renderEditor(fields: NewRecordFields<"recipes"> = STEW, doubtfulLines?: string[]) {
@@ -167,11 +167,21 @@ describe("the autosave", () => {
     expect(screen.getByLabelText("Step 2")).toHaveDisplayValue("Simmer.")
   })
 
+  test("comes back with Undo after it is discarded in the editor", async () => {
+    await restartEditor()
+    await pressButton("Discard")
+
+    await pressButton("Undo")
+
+    expect(screen.getByLabelText("Step 3")).toHaveDisplayValue("Serve.")
+  })
+
   test("is not left by an edit that was taken back", async () => {
     const { recipeId } = await renderEditor()
     await enterText("Add an ingredient", "salt\n")
     await pressButton("Options for salt")
     await pressButton("Remove")
+    await screen.findByText("Removed “salt”")
 
     await navigate("RecipeDetail", { recipeId })
 

@@ -106,6 +106,16 @@ describe("importing from a link", () => {
     expect(getCurrentRoute()?.name).toBe("TextImport")
   })
 
+  test("pastes only the address of a shared text", async () => {
+    const { device } = await renderApp()
+    await device.clipboard.writeText(`Leek soup ${PAGE_URL}`)
+    await navigate("LinkImport")
+
+    await pressButton("Paste")
+
+    expect(screen.getByLabelText("Link to the recipe")).toHaveDisplayValue(PAGE_URL)
+  })
+
   test("refuses text that is not an address", async () => {
     await renderApp()
 

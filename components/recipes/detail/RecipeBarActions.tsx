@@ -44,14 +44,6 @@ export function RecipeBarActions({ recipe, servings, isOwn }: RecipeBarActionsPr
   return (
     <>
       <FavoriteButton recipe={recipe} />
-      {isOwn && (
-        <IconButton
-          variant="circle"
-          icon="create-outline"
-          label={t("common.edit")}
-          onPress={() => navigation.navigate("RecipeEditor", { recipeId: recipe.id })}
-        />
-      )}
       <IconButton
         variant="circle"
         icon="ellipsis-horizontal"

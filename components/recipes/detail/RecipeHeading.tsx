@@ -15,6 +15,8 @@ import { spacing } from "@/theme/metrics"
 import { LabelBadge } from "../LabelBadge"
 import { CookSummary } from "./CookSummary"
 
+const MAX_LARGE_TITLE_LENGTH = 48
+
 export function RecipeHeading({ recipe, isOwn }: { recipe: Recipe; isOwn: boolean }): ReactElement {
   const { t } = useTranslation()
   const stats = getCookStats(useCookStats(), recipe.id)
@@ -27,7 +29,12 @@ export function RecipeHeading({ recipe, isOwn }: { recipe: Recipe; isOwn: boolea
   return (
     <View style={styles.heading}>
       <View style={styles.titleRow}>
-        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text
+          variant={recipe.title.length > MAX_LARGE_TITLE_LENGTH ? "section" : "heading"}
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {recipe.title}
         </Text>
         <LabelBadge label={stats.label} />

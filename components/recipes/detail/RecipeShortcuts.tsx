@@ -46,6 +46,13 @@ export function RecipeShortcuts({ recipe, servings, isOwn }: RecipeShortcutsProp
           onPress={() => navigation.navigate("AddToShopping", { recipeId, servings })}
         />
       )}
+      {isOwn && (
+        <Shortcut
+          icon="create-outline"
+          label={t("common.edit")}
+          onPress={() => navigation.navigate("RecipeEditor", { recipeId })}
+        />
+      )}
       <Shortcut
         icon="git-branch-outline"
         label={t("recipes.detail.arrange")}
@@ -89,7 +96,7 @@ function Shortcut({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, rowGap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   shortcut: { alignItems: "center", gap: spacing.xs, minWidth: 54 },
   circle: {
     width: MIN_TOUCH_SIZE,
