@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import update
 
 from dev.accounts import sign_in_without_code
+from dev.identity_provider import LocalIdentityProvider, create_identity_router
 from dev.mail_sink import MailSink
 from okawari.adapters import Adapters
 from okawari.auth.codes import RESEND_INTERVAL
@@ -68,7 +69,10 @@ def create_dev_router(mail_sink: MailSink) -> APIRouter:
 
 def create_dev_app(settings: Settings, adapters: Adapters, mail_sink: MailSink) -> FastAPI:
     app = create_app(settings, adapters)
-    app.include_router(create_dev_router(mail_sink))
+    dev_router = create_dev_router(mail_sink)
+    if isinstance(adapters.google_transport, LocalIdentityProvider):
+        dev_router.include_router(create_identity_router(adapters.google_transport))
+    app.include_router(dev_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

@@ -24,6 +24,7 @@ from dev.databases import (
     migrate_database,
 )
 from dev.fake_extractor import FakePhotoExtractor
+from dev.identity_provider import LOCAL_CLIENT_ID, LocalIdentityProvider
 from dev.mail_sink import MailSink
 from dev.processes import WORKER_COMMAND, run_process
 from dev.redis_keys import delete_redis_keys
@@ -86,18 +87,24 @@ def create_test_environment(settings: Settings, resources: ExitStack) -> dict[st
 
 
 def prepare_database(database_url: str, *, empty: bool) -> None:
+    try:
+        create_database_if_absent(database_url)
+    except psycopg.errors.InsufficientPrivilege:
+        sys.exit(f"Cannot create {make_url(database_url)}. Grant CREATEDB to the role.")
     if empty:
         empty_database(database_url)
-    else:
-        create_database_if_absent(database_url)
     migrate_database(database_url)
     with connect_database(database_url) as connection:
         connection.execute(STARTER_RECIPES_PATH.read_bytes())
 
 
-def create_test_adapters(settings: Settings) -> Adapters:
+def create_dev_adapters(settings: Settings, *, is_test: bool) -> Adapters:
     adapters = create_adapters(settings)
-    return replace(adapters, photo_extractor=FakePhotoExtractor(adapters.photo_extractor))
+    if settings.google_ios_client_id == LOCAL_CLIENT_ID:
+        adapters = replace(adapters, google_transport=LocalIdentityProvider())
+    if is_test:
+        adapters = replace(adapters, photo_extractor=FakePhotoExtractor(adapters.photo_extractor))
+    return adapters
 
 
 async def run_servers(settings: Settings, adapters: Adapters, host: str, port: int) -> None:
@@ -129,12 +136,15 @@ def serve() -> None:
         os.environ["ENVIRONMENT"] = "development"
         for name, value in DEVELOPMENT_DEFAULTS.items():
             os.environ[name] = os.environ.get(name) or value
+        has_google_client = settings.google_ios_client_id or settings.google_android_client_id
+        if arguments.test or not has_google_client:
+            os.environ["GOOGLE_IOS_CLIENT_ID"] = LOCAL_CLIENT_ID
         if arguments.test:
             os.environ.update(create_test_environment(settings, resources))
         settings = load_development_settings()
         configure_logging(settings)
         prepare_database(settings.database_url, empty=arguments.test)
-        adapters = create_test_adapters(settings) if arguments.test else create_adapters(settings)
+        adapters = create_dev_adapters(settings, is_test=arguments.test)
         asyncio.run(run_servers(settings, adapters, arguments.host, arguments.port))
 
 

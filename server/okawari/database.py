@@ -1,7 +1,7 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
 from sqlalchemy import URL, DateTime, MetaData, Text, Uuid, make_url
@@ -13,6 +13,16 @@ from okawari.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+SERVER_OPTIONS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than any query of this server.
+    "jit": "off",
+    # A process that vanishes inside a transaction must not keep a household's lock.
+    "idle_in_transaction_session_timeout": "60s",
+    "lock_timeout": "30s",
+}
+
+ResultT = TypeVar("ResultT")
 
 
 class Base(DeclarativeBase):
@@ -48,23 +58,22 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any query of this server.
-            "options": "-c jit=off -c timezone=UTC",
+            "options": " ".join(f"-c {name}={value}" for name, value in SERVER_OPTIONS.items()),
         },
     )
 
 
 def run_in_transaction(
-    settings: Settings, operation: Callable[[AsyncSession], Awaitable[None]]
-) -> None:
+    settings: Settings, operation: Callable[[AsyncSession], Awaitable[ResultT]]
+) -> ResultT:
     """Run `operation` in one transaction from synchronous code, such as a Celery task."""
 
-    async def run_operation() -> None:
+    async def run_operation() -> ResultT:
         engine = create_database_engine(settings)
         try:
             async with AsyncSession(engine) as session, session.begin():
-                await operation(session)
+                return await operation(session)
         finally:
             await engine.dispose()
 
-    asyncio.run(run_operation())
+    return asyncio.run(run_operation())

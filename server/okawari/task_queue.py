@@ -23,7 +23,8 @@ def create_celery_app(settings: Settings) -> Celery:
         broker_connection_max_retries=None,
         # Threads share one text recognizer, where each child process would load its own.
         worker_pool="threads",
-        worker_concurrency=4,
+        # Photo imports wait for the recognizer in a thread each, and mail needs a free one.
+        worker_concurrency=16,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
     )

@@ -3,6 +3,7 @@
 from celery.signals import setup_logging
 
 from okawari.logs import configure_logging
+from okawari.maintenance.tasks import SCHEDULES_BY_TASK
 from okawari.settings import Settings
 from okawari.task_queue import create_celery_app
 
@@ -12,7 +13,11 @@ celery_app.conf.include = [
     "okawari.auth.tasks",
     "okawari.media.tasks",
     "okawari.imports.tasks",
+    "okawari.maintenance.tasks",
 ]
+celery_app.conf.beat_schedule = {
+    name: {"task": name, "schedule": schedule} for name, schedule in SCHEDULES_BY_TASK.items()
+}
 
 
 @setup_logging.connect

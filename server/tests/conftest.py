@@ -15,6 +15,7 @@ from sqlalchemy import text
 from dev.accounts import sign_in_without_code
 from dev.databases import add_database_suffix, connect_database, empty_database, migrate_database
 from dev.fake_extractor import FakePhotoExtractor
+from dev.identity_provider import LocalIdentityProvider
 from dev.redis_keys import delete_redis_keys
 from dev.settings import load_development_settings
 from okawari.adapters import create_adapters
@@ -26,6 +27,9 @@ from okawari.sync.locks import lock_related_users
 from tests.support.sockets import TestSocket, serve_app
 from tests.support.task_queue import RecordingTaskQueue
 from tests.support.users import TestUser
+
+# These take minutes and need more programs. `pytest tests/system` runs them.
+collect_ignore = ["system"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -77,10 +81,18 @@ def task_queue():
     return RecordingTaskQueue()
 
 
+@pytest.fixture(scope="session")
+def identity_provider():
+    return LocalIdentityProvider()
+
+
 @pytest.fixture
-def adapters(settings, task_queue):
+def adapters(settings, task_queue, identity_provider):
     return replace(
-        create_adapters(settings), task_queue=task_queue, photo_extractor=FakePhotoExtractor()
+        create_adapters(settings),
+        task_queue=task_queue,
+        photo_extractor=FakePhotoExtractor(),
+        google_transport=identity_provider,
     )
 
 

@@ -1,12 +1,14 @@
+from contextlib import suppress
 from uuid import UUID
 
+from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import String, delete, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from okawari.account.models import User
 from okawari.auth.models import SignInCode, UserSession
 from okawari.auth.sessions import revoke_sessions
-from okawari.context import enqueue_after_commit
+from okawari.context import AppContext, run_after_commit
 from okawari.groups.service import leave_group
 from okawari.media.cleanup import discard_media
 from okawari.media.models import Media
@@ -36,7 +38,13 @@ async def delete_user(
     await discard_media(session, Media.uploader_id == user_id)
     email = await session.scalar(delete(User).where(User.id == user_id).returning(User.email))
     await session.execute(delete(SignInCode).where(SignInCode.email == email))
-    enqueue_after_commit(session, DELETE_DISCARDED_FILES_TASK)
+    run_after_commit(session, request_file_deletion)
+
+
+async def request_file_deletion(context: AppContext) -> None:
+    # The account is deleted either way, and the scheduler runs this task every hour.
+    with suppress(BrokerError):
+        await context.adapters.task_queue.enqueue(DELETE_DISCARDED_FILES_TASK)
 
 
 async def get_contributed_group_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:

@@ -19,6 +19,7 @@ from okawari.settings import Settings
 SESSION_LIFETIME = timedelta(days=90)
 EXTENSION_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
+MAX_TOKEN_LENGTH = 512
 
 SELECT_ACTIVE_SESSION = (
     select(User.id, User.display_name, User.suspended_at, UserSession.expires_at)
@@ -59,6 +60,9 @@ async def start_session(session: AsyncSession, settings: Settings, user: User) -
 
 
 async def authenticate_token(context: AppContext, token: str) -> AuthenticatedUser:
+    # python-jose parses the header before it verifies anything, and deep nesting would overflow.
+    if len(token) > MAX_TOKEN_LENGTH or not token.isascii():
+        raise UnauthenticatedError("The session token is malformed")
     try:
         claims = jwt.decode(token, context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
     except JWTError as error:

@@ -9,6 +9,7 @@ from okawari.media.models import DiscardedMedia, Media
 from okawari.media.storage import MediaStorage
 
 UNLISTED_RETENTION = timedelta(days=30)
+DELETION_BATCH_SIZE = 50
 
 UPDATE_UNLISTED_SINCE = text("""
     WITH listed AS (
@@ -37,12 +38,19 @@ async def discard_unlisted_media(session: AsyncSession) -> None:
     await discard_media(session, Media.unlisted_since < func.now() - UNLISTED_RETENTION)
 
 
-async def delete_discarded_files(session: AsyncSession, storage: MediaStorage) -> None:
-    """Delete the files that are due. A failure rolls back, so the next run tries again."""
-    storage_ids = await session.scalars(
-        delete(DiscardedMedia)
+async def delete_discarded_files(session: AsyncSession, storage: MediaStorage) -> int:
+    """Delete one batch of the media that is due, and return its size.
+
+    A failure rolls the batch back, so the next run tries again.
+    """
+    due_ids = (
+        select(DiscardedMedia.storage_id)
         .where(DiscardedMedia.delete_after <= func.now())
-        .returning(DiscardedMedia.storage_id)
+        .limit(DELETION_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
     )
+    storage_ids = (await session.scalars(due_ids)).all()
     for storage_id in storage_ids:
         await asyncio.to_thread(delete_files, storage, storage_id)
+    await session.execute(delete(DiscardedMedia).where(DiscardedMedia.storage_id.in_(storage_ids)))
+    return len(storage_ids)

@@ -1,17 +1,26 @@
+import math
 import os
+import struct
 import warnings
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from okawari.media.errors import MediaTooLargeError, MediaUnsupportedError
 
 MAX_PHOTO_BYTES = 15 * 1024 * 1024
-MAX_PIXEL_COUNT = 50_000_000
+MAX_MEGAPIXELS = 50
+# The WebP decoder holds three copies of the image.
+MAX_WEBP_MEGAPIXELS = 16
+# A very thin image costs far more memory and time than its pixel count suggests.
+MAX_EDGE_LENGTH = 65_535
+STRIP_PIXEL_COUNT = 1_000_000
+ORIENTATION_TAG = ExifTags.Base.Orientation
+ORIENTATIONS = range(1, 9)
+UPRIGHT_ORIENTATION = 1
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 JPEG_QUALITY = 85
-PIXEL_LIMIT_MESSAGE = f"A photo must not exceed {MAX_PIXEL_COUNT // 1_000_000} megapixels"
 
 # open_photo enforces a lower limit than the one that Pillow warns about.
 warnings.simplefilter("ignore", Image.DecompressionBombWarning)
@@ -25,13 +34,17 @@ def open_photo(file: BinaryIO) -> Image.Image:
     try:
         image = Image.open(file, formats=ACCEPTED_FORMATS)
     except Image.DecompressionBombError as error:
-        raise MediaTooLargeError(PIXEL_LIMIT_MESSAGE) from error
+        raise MediaTooLargeError(f"A photo must not exceed {MAX_MEGAPIXELS} megapixels") from error
     except (OSError, ValueError) as error:
         raise MediaUnsupportedError(
             f"A photo must be in one of the formats {', '.join(ACCEPTED_FORMATS)}"
         ) from error
-    if image.width * image.height > MAX_PIXEL_COUNT:
-        raise MediaTooLargeError(PIXEL_LIMIT_MESSAGE)
+    max_megapixels = MAX_WEBP_MEGAPIXELS if image.format == "WEBP" else MAX_MEGAPIXELS
+    if image.width * image.height > max_megapixels * 1_000_000 or max(image.size) > MAX_EDGE_LENGTH:
+        raise MediaTooLargeError(
+            f"A {image.format} photo must not exceed {max_megapixels} megapixels "
+            f"or {MAX_EDGE_LENGTH} pixels on a side"
+        )
     return image
 
 
@@ -40,23 +53,47 @@ def decode_photo(file: BinaryIO, max_edge: int) -> Image.Image:
     image = open_photo(file)
     try:
         return normalize_image(image, max_edge)
-    # Pillow reports a damaged PNG chunk or EXIF block as SyntaxError.
+    # Pillow reports a damaged PNG chunk as SyntaxError.
     except (OSError, ValueError, SyntaxError) as error:
         raise MediaUnsupportedError("The photo is truncated or damaged") from error
 
 
 def normalize_image(image: Image.Image, max_edge: int) -> Image.Image:
-    if image.mode == "I;16":
-        # A direct conversion to 8 bits clips the values instead of scaling them.
-        image = image.point(lambda value: value / 256).convert("L")
-    elif image.mode in {"1", "P"}:
-        # Pillow resizes these modes with nearest-neighbour sampling only.
-        image = image.convert("RGBA")
-    image.thumbnail((max_edge, max_edge))
-    upright = ImageOps.exif_transpose(image).convert("RGBA")
-    flattened = Image.new("RGB", upright.size, "white")
-    flattened.paste(upright, mask=upright)
-    return flattened
+    scale = min(1, max_edge / max(image.size))
+    # A JPEG then decodes directly at a half, a quarter or an eighth of its size.
+    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+    reduced = flatten_and_reduce(image, max(1, max(image.size) // max_edge))
+    reduced.thumbnail((max_edge, max_edge))
+    reduced.getexif()[ORIENTATION_TAG] = read_orientation(image)
+    upright = ImageOps.exif_transpose(reduced)
+    upright.info.clear()
+    return upright
+
+
+def read_orientation(image: Image.Image) -> int:
+    """A damaged EXIF block counts as upright: the pixels are still worth keeping."""
+    try:
+        orientation = image.getexif().get(ORIENTATION_TAG)
+    except (IndexError, SyntaxError, ValueError, struct.error):
+        return UPRIGHT_ORIENTATION
+    if isinstance(orientation, int) and orientation in ORIENTATIONS:
+        return orientation
+    return UPRIGHT_ORIENTATION
+
+
+def flatten_and_reduce(image: Image.Image, factor: int) -> Image.Image:
+    """Work in horizontal strips, so that no second copy of a large image is in memory."""
+    size = (math.ceil(image.width / factor), math.ceil(image.height / factor))
+    result = Image.new("RGB", size, "white")
+    strip_height = math.ceil(STRIP_PIXEL_COUNT / image.width / factor) * factor
+    for top in range(0, image.height, strip_height):
+        strip = image.crop((0, top, image.width, min(top + strip_height, image.height)))
+        if strip.mode == "I;16":
+            # A direct conversion to 8 bits clips the values instead of scaling them.
+            strip = strip.point(lambda value: value / 256).convert("L")
+        reduced_strip = strip.convert("RGBA").reduce(factor)
+        result.paste(reduced_strip, (0, top // factor), mask=reduced_strip)
+    return result
 
 
 def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:

@@ -12,4 +12,5 @@ DELETE_DISCARDED_FILES_TASK = "media.delete_discarded_files"
 def run_file_deletion() -> None:
     settings = Settings()
     storage = create_media_storage(settings)
-    run_in_transaction(settings, lambda session: delete_discarded_files(session, storage))
+    while run_in_transaction(settings, lambda session: delete_discarded_files(session, storage)):
+        pass

@@ -100,7 +100,7 @@ class SocketGateway:
 
     async def _handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
-        if not isinstance(token, str) or not token.isascii():
+        if not isinstance(token, str):
             raise SocketRefusedError(UnauthenticatedError.code)
         try:
             user = await authenticate_token(self._context, token)

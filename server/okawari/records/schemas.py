@@ -7,7 +7,14 @@ from datetime import UTC, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, ConfigDict, Field, StrictBool, StringConstraints
+from pydantic import (
+    AwareDatetime,
+    ConfigDict,
+    Field,
+    StrictBool,
+    StringConstraints,
+    model_validator,
+)
 
 from okawari.schemas import CalendarDate, Schema, StorableText
 
@@ -22,6 +29,7 @@ MAX_TAG_COUNT = 30
 MAX_PHOTO_COUNT = 10
 MAX_AUDIO_COUNT = 100
 MAX_GROUP_ID_COUNT = 100
+MAX_FIELD_COUNT = 50
 MEDIA_URL_PATTERN = r"^/media/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$"
 
 Title = Annotated[StorableText, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
@@ -47,9 +55,21 @@ RecipeVisibility = Literal["private", "group", "community"]
 RecipeOrigin = Literal["manual", "photo", "voice", "meal", "text", "link", "archive"]
 
 
-class Ingredient(Schema):
+class ClosedSchema(Schema):
+    """Refuses unknown fields, since dropping one silently would lose a newer app's data."""
+
     model_config = ConfigDict(extra="forbid")
 
+    @model_validator(mode="before")
+    @classmethod
+    def limit_field_count(cls, value: object) -> object:
+        # One error for each unknown field of a 10 MB object would take hundreds of megabytes.
+        if isinstance(value, dict) and len(value) > MAX_FIELD_COUNT:
+            raise ValueError(f"expected at most {MAX_FIELD_COUNT} fields")
+        return value
+
+
+class Ingredient(ClosedSchema):
     name: IngredientName
     quantity: Quantity | None
     quantity_max: Quantity | None
@@ -58,10 +78,10 @@ class Ingredient(Schema):
     section: OptionalTitle
 
 
-class RecordFields(Schema):
+class RecordFields(ClosedSchema):
     """A create must hold every field, so a field added to a subclass later needs a default."""
 
-    model_config = ConfigDict(extra="forbid", json_schema_serialization_defaults_required=True)
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     created_at: DeviceTimestamp = Field(default_factory=lambda: datetime.now(UTC))
     deleted: StrictBool = False

@@ -1,14 +1,26 @@
+import json
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Executable, Text, Uuid, bindparam, case, cast, func, select
+from sqlalchemy import (
+    BigInteger,
+    Executable,
+    Text,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from okawari.sync.collections import COLLECTIONS
 from okawari.sync.models import SyncEntry
 from okawari.sync.record_store import build_record_json
 
-# A page ends with the record that reaches this size, which bounds the memory of both sides.
+# A page ends with the entry that reaches this size, which bounds the memory of both sides.
 MAX_PAGE_BYTES = 8 * 1024 * 1024
+ENTRY_FORMAT = '{"collection":"%s","recordId":"%s","record":%s}'
 
 
 def build_page_statement() -> Executable:
@@ -23,13 +35,11 @@ def build_page_statement() -> Executable:
         },
         value=SyncEntry.collection,
     )
+    entry_json = func.format(
+        ENTRY_FORMAT, SyncEntry.collection, SyncEntry.record_id, func.coalesce(record_json, "null")
+    )
     entries = (
-        select(
-            SyncEntry.version,
-            SyncEntry.collection,
-            cast(SyncEntry.record_id, Text).label("record_id"),
-            func.coalesce(record_json, "null").label("record"),
-        )
+        select(SyncEntry.version, entry_json.label("json"))
         .where(
             SyncEntry.user_id == user_id, SyncEntry.version > bindparam("cursor", type_=BigInteger)
         )
@@ -37,15 +47,16 @@ def build_page_statement() -> Executable:
         .limit(bindparam("limit"))
         .subquery()
     )
-    total_bytes = func.sum(func.octet_length(entries.c.record)).over(
+    total_bytes = func.sum(func.octet_length(entries.c.json)).over(
         order_by=entries.c.version, rows=(None, 0)
     )
     page = select(entries, total_bytes.label("total_bytes")).subquery()
-    return (
-        select(page)
-        .where(page.c.total_bytes - func.octet_length(page.c.record) < bindparam("max_bytes"))
-        .order_by(page.c.version)
-    )
+    return select(
+        func.coalesce(func.string_agg(page.c.json, ","), "").label("entries"),
+        func.count().label("entry_count"),
+        func.max(page.c.version).label("last_version"),
+        func.coalesce(func.max(page.c.total_bytes), 0).label("total_bytes"),
+    ).where(page.c.total_bytes - func.octet_length(page.c.json) < bindparam("max_bytes"))
 
 
 SELECT_PAGE = build_page_statement()
@@ -58,12 +69,7 @@ async def pull_page(session: AsyncSession, user_id: UUID, cursor: int, limit: in
     the request's time.
     """
     parameters = {"user_id": user_id, "cursor": cursor, "limit": limit, "max_bytes": MAX_PAGE_BYTES}
-    rows = (await session.execute(SELECT_PAGE, parameters)).all()
-    entries = ",".join(
-        f'{{"collection":"{collection}","recordId":"{record_id}","record":{record}}}'
-        for _, collection, record_id, record, _ in rows
-    )
-    next_cursor = rows[-1].version if rows else cursor
-    is_page_full = bool(rows) and (len(rows) == limit or rows[-1].total_bytes >= MAX_PAGE_BYTES)
-    has_more = "true" if is_page_full else "false"
-    return f'{{"entries":[{entries}],"cursor":{next_cursor},"hasMore":{has_more}}}'
+    page = (await session.execute(SELECT_PAGE, parameters)).one()
+    next_cursor = page.last_version or cursor
+    is_full = page.entry_count == limit or page.total_bytes >= MAX_PAGE_BYTES
+    return f'{{"entries":[{page.entries}],"cursor":{next_cursor},"hasMore":{json.dumps(is_full)}}}'

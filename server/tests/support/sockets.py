@@ -48,7 +48,7 @@ async def serve_app(app):
     config = uvicorn.Config(app, port=0, lifespan="off", log_config=None, proxy_headers=False)
     server = InProcessServer(config)
     task = asyncio.create_task(server.serve())
-    while not server.started and not task.done():
+    while not server.started and not task.done():  # noqa: ASYNC110
         await asyncio.sleep(0.005)
     try:
         yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
