@@ -12,6 +12,7 @@ import { groupIngredientsBySection } from "@/domain/recipes/ingredientSections"
 import type { Ingredient, Recipe } from "@/domain/records/types"
 import { findSeasonalIngredient } from "@/domain/seasonal/catalog"
 import { useSeason } from "@/hooks/seasonal/useSeason"
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { useRootNavigation } from "@/hooks/useRootNavigation"
 import { MIN_TOUCH_SIZE, spacing } from "@/theme/metrics"
 
@@ -30,6 +31,7 @@ export function IngredientChecklist({
 }: IngredientChecklistProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
+  const isNarrow = useIsNarrow()
   const { summarize } = useSeason()
   const ingredients = recipe.ingredients.map((ingredient) =>
     scaleIngredient(ingredient, recipe.baseServings, servings),
@@ -39,7 +41,7 @@ export function IngredientChecklist({
   function renderSeasonalLink({ name }: Ingredient): ReactElement | undefined {
     const entry = findSeasonalIngredient(name)
     // The spacer keeps the amounts in one column.
-    if (!entry) return hasSeasonalLinks ? <View style={styles.spacer} /> : undefined
+    if (!entry) return hasSeasonalLinks && !isNarrow ? <View style={styles.spacer} /> : undefined
     const isInSeason = summarize(entry).status === "inSeason"
     return (
       <IconButton

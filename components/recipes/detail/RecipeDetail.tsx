@@ -9,6 +9,7 @@ import type { CookedLabel } from "@/domain/recipes/cookStats"
 import type { Recipe } from "@/domain/records/types"
 import { useLogCooked } from "@/hooks/recipes/useLogCooked"
 import { useIsOwnRecord } from "@/hooks/useAccount"
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { useRootNavigation } from "@/hooks/useRootNavigation"
 
 import { CookHistory } from "./CookHistory"
@@ -29,6 +30,7 @@ interface RecipeDetailProps {
 export function RecipeDetail({ recipe, initialServings }: RecipeDetailProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
+  const isNarrow = useIsNarrow()
   const isOwn = useIsOwnRecord()(recipe)
   const [chosenServings, setChosenServings] = useState(initialServings)
   const [newLabel, setNewLabel] = useState<CookedLabel | null>(null)
@@ -41,13 +43,13 @@ export function RecipeDetail({ recipe, initialServings }: RecipeDetailProps): Re
     <ButtonRow>
       <Button
         variant={canCook ? "secondary" : "primary"}
-        icon="checkmark-circle-outline"
+        icon={isNarrow ? undefined : "checkmark-circle-outline"}
         label={t("recipes.detail.cookedIt")}
         onPress={() => logCooked(recipe)}
       />
       {canCook && (
         <Button
-          icon="flame"
+          icon={isNarrow ? undefined : "flame"}
           label={t("recipes.detail.startCooking")}
           onPress={() => navigation.navigate("Cooking", { recipeId: recipe.id, servings })}
         />
