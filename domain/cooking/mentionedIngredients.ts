@@ -1,6 +1,7 @@
 import { JAPANESE_CHARACTER } from "@/domain/ingredients/parseIngredientLine"
 import type { Ingredient } from "@/domain/records/types"
 import { normalizeSearchText } from "@/domain/text/normalize"
+import { toStem } from "@/domain/text/stem"
 
 /** Words of a name that do not identify the ingredient. */
 const GENERIC_WORDS = new Set(
@@ -11,7 +12,7 @@ const GENERIC_WORDS = new Set(
     "slice piece leaf sauce powder paste mix mixture"
   )
     .split(" ")
-    .map(toSingular),
+    .map(toStem),
 )
 /** Kanji that end a name and stand for it in a step: サラダ油 is called 油. */
 const JAPANESE_HEAD_NOUN = /(?<!醤|しょう)油$|[卵肉]$/
@@ -47,24 +48,15 @@ function stripAnnotations(name: string): string {
   return name.split(/[(（,、]/)[0] ?? ""
 }
 
-/** Returns singular words between single spaces, with a space at each end. */
+/** Returns word stems between single spaces, with a space at each end. */
 function toMatchKey(text: string): string {
   const words = normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? []
-  return ` ${words.map(toSingular).join(" ")} `
+  return ` ${words.map(toStem).join(" ")} `
 }
 
 /** Japanese has no spaces, so its names match anywhere. */
 function toSearchText(key: string): string {
   return JAPANESE_CHARACTER.test(key) ? key.trim() : key
-}
-
-function toSingular(word: string): string {
-  if (word.length <= 3) return word
-  return word
-    .replace(/^leaves$/, "leaf")
-    .replace(/(ies|y)$/, "i")
-    .replace(/(o|ch|sh)es$/, "$1")
-    .replace(/([^s])s$/, "$1")
 }
 
 function listShortNames(key: string): string[] {

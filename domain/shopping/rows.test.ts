@@ -27,6 +27,16 @@ test("names merge across case and spaces", () => {
   ])
 })
 
+test("a counted singular and plural merge under the plural", () => {
+  expect(
+    listRows({ name: "tomato", quantity: 1 }, { name: "tomatoes", quantity: 2 }),
+  ).toMatchObject([{ name: "tomatoes", quantity: 3 }])
+})
+
+test("a singular without a count stays apart from its plural", () => {
+  expect(listRows({ name: "pepper" }, { name: "peppers", quantity: 2 })).toHaveLength(2)
+})
+
 test("unit spellings merge", () => {
   expect(listRows({ quantity: 100, unit: "g" }, { quantity: 50, unit: "grams" })).toMatchObject([
     { quantity: 150, unit: "g" },

@@ -2,6 +2,7 @@ import { normalizeUnit } from "@/domain/ingredients/units"
 import { sortByCreation } from "@/domain/plan/entries"
 import type { ShoppingItem } from "@/domain/records/types"
 import { normalizeName } from "@/domain/text/normalize"
+import { toStem } from "@/domain/text/stem"
 
 interface SourceRecipe {
   id: string
@@ -37,10 +38,11 @@ export function buildShoppingSections(
   pinnedStates: ReadonlyMap<string, boolean> = new Map(),
 ): ShoppingSection[] {
   const isPositionedAsChecked = (item: ShoppingItem) => pinnedStates.get(item.id) ?? item.checked
+  const countedNames = new Set(items.filter(isCounted).map(({ name }) => normalizeName(name)))
   const itemsByKey = new Map<string, [ShoppingItem, ...ShoppingItem[]]>()
   for (const item of sortByCreation(items)) {
     const key = JSON.stringify([
-      normalizeName(item.name),
+      getNameKey(item, countedNames),
       normalizeUnit(item.unit),
       isPositionedAsChecked(item),
     ])
@@ -62,6 +64,19 @@ export function buildShoppingSections(
   )
 }
 
+function isCounted(item: ShoppingItem): boolean {
+  return item.quantity !== null && item.unit === ""
+}
+
+/** "1 onion" and "2 onions" share a key. "Pepper" without a count stays apart from "2 peppers". */
+function getNameKey(
+  item: ShoppingItem,
+  countedNames: ReadonlySet<string>,
+): [isStem: boolean, name: string] {
+  const name = normalizeName(item.name)
+  return countedNames.has(name) ? [true, toStem(name)] : [false, name]
+}
+
 function createSection(row: ShoppingRow, isChecked: boolean): ShoppingSection {
   const [recipe, secondRecipe] = row.recipes
   if (isChecked) return { key: "checked", kind: "checked", rows: [] }
@@ -77,10 +92,12 @@ function mergeItems(key: string, items: [ShoppingItem, ...ShoppingItem[]]): Shop
   )
   // The largest amount has the spelling that suits the sum: "pieces" rather than "piece".
   const largestItem = items.reduce((a, b) => ((b.quantity ?? 0) > (a.quantity ?? 0) ? b : a))
+  const names = items.map((item) => item.name.trim())
   return {
     key,
     items,
-    name: items[0].name.trim(),
+    // Where a singular and a plural merge, the plural is the longer one.
+    name: names.reduce((a, b) => (b.length > a.length ? b : a)),
     quantity: sumQuantities(items.map((item) => item.quantity)),
     quantityMax: hasRange
       ? sumQuantities(items.map((item) => item.quantityMax ?? item.quantity))
