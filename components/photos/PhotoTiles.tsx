@@ -73,7 +73,7 @@ export function AddPhotoTile({ isBusy, onPress }: AddPhotoTileProps): ReactEleme
       ) : (
         <Icon name="camera-outline" size={28} color="accent" />
       )}
-      <Text variant="caption" color="accent" isCentered maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="accent" isCentered maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>
