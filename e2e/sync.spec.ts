@@ -8,6 +8,7 @@ import {
   signIn,
   waitForSync,
 } from "./support/signIn"
+import { startTcpProxy } from "./support/startTcpProxy"
 import { expect, test } from "./support/test"
 
 const RECIPE_TITLES = ["Goulash", "Carbonara", "豚の生姜焼き"]
@@ -180,4 +181,29 @@ test("deleting the account empties this phone and ends the session of the other"
   await phone.openTab("Recipes")
   await expect(phone.getText("No recipes yet")).toBeVisible()
   await expect(secondPhone.getText("Sign in to keep syncing")).toBeVisible()
+})
+
+test("the app says that the server is down, and recovers by itself when it is back", async ({
+  phone,
+  openPhone,
+}) => {
+  const proxy = await startTcpProxy()
+  await phone.page.addInitScript((url) => (window.okawariApiUrl = url), proxy.url)
+  await phone.restart()
+  const secondPhone = await openPhone()
+  await signInBoth(phone, secondPhone)
+  const date = await phone.getDate()
+  await Promise.all([phone.openTab("Meals"), secondPhone.openTab("Meals")])
+
+  proxy.setAvailable(false)
+  await phone.createRecord("meal_records", { date, title: "Ramen" })
+  await secondPhone.createRecord("meal_records", { date, title: "Gyoza" })
+  await expect(phone.getText("Offline")).toBeVisible()
+  proxy.setAvailable(true)
+
+  await expect(phone.getText("Gyoza")).toBeVisible()
+  await expect(secondPhone.getText("Ramen")).toBeVisible()
+  await phone.page.waitForFunction(
+    () => window.okawari.services.realtime.store.getState().isConnected,
+  )
 })

@@ -16,6 +16,7 @@ import { Realtime } from "./realtime/Realtime"
 import { loadStorage } from "./sync/loadStorage"
 import { LocalDatabase } from "./sync/LocalDatabase"
 import { Records } from "./sync/Records"
+import { splitLargeValues } from "./sync/splitLargeValues"
 import { StorageQueue } from "./sync/StorageQueue"
 import { Sync } from "./sync/Sync"
 import { refreshServerData, startSyncTriggers } from "./sync/syncTriggers"
@@ -53,9 +54,10 @@ export function createServices<FullDevice extends ServiceDevice>({
   device: FullDevice
   apiUrl: string
 }): Services<FullDevice> {
-  const { ids, mediaFiles, network } = device
+  const { ids, mediaFiles, network, secretStorage } = device
   const accountStore = createAccountStore()
-  const queue = new StorageQueue(device.recordStorage)
+  const recordStorage = splitLargeValues(device.recordStorage, ids.createUuid)
+  const queue = new StorageQueue(recordStorage)
   const database = new LocalDatabase(queue)
   const connection = new Connection(accountStore, () => void account.expireSession())
   const api = createApi(apiUrl, network, connection)
@@ -65,14 +67,19 @@ export function createServices<FullDevice extends ServiceDevice>({
   const media = new Media({ connection, database, ids, mediaFiles, queue, server })
   const dependencies = { accountStore, api, database, ids, media, queue }
   const sync = new Sync(dependencies)
-  const account: AccountService = new AccountService({ ...dependencies, device, queryCache })
+  const account: AccountService = new AccountService({
+    ...dependencies,
+    queryCache,
+    recordStorage,
+    secretStorage,
+  })
   let isStarted = false
   let loading: Promise<void> | undefined
   let stopSyncTriggers: (() => void) | undefined
 
   async function loadLocalData(): Promise<void> {
     hydratePersistedStores(device.cacheStorage)
-    const values = await loadStorage(device.recordStorage, queue)
+    const values = await loadStorage(recordStorage, queue)
     await mediaFiles.open()
     database.load(values)
     media.load(values)

@@ -13,7 +13,7 @@ export function GuestCard({ onSignIn }: { onSignIn(): void }): ReactElement {
   return (
     <Card isPadded>
       <View style={styles.summary}>
-        <Illustration name="cloud" width={88} />
+        <Illustration name="box" width={88} />
         <View style={styles.texts}>
           <Text variant="rowTitle">{t("account.settings.guestTitle")}</Text>
           <Text variant="caption">{t("account.settings.guestMessage")}</Text>

@@ -29,7 +29,7 @@ export function MigrationStep({ session, onComplete }: MigrationStepProps): Reac
 
   return (
     <SignInStepScreen
-      illustration={error ? "spill" : "cloud"}
+      illustration={error ? "spill" : "box"}
       heading={t(`account.signIn.${textPrefix}Heading`)}
       message={t(`account.signIn.${textPrefix}Message`)}
       footer={error && <Button label={t("common.retry")} icon="refresh" onPress={retry} />}

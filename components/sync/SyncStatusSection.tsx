@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Button } from "@/components/Button"
 import { Card } from "@/components/Card"
 import type { IconName } from "@/components/Icon"
+import { IconButton } from "@/components/IconButton"
 import { IconTile } from "@/components/IconTile"
 import { ListRow } from "@/components/ListRow"
 import { Notice } from "@/components/Notice"
@@ -37,8 +37,16 @@ export function SyncStatusSection(): ReactElement {
   const { status, pendingCount, failedCount, failedKeys, mediaErrors } = useSyncSummary()
   const action =
     status === "expired"
-      ? { label: t("common.signIn"), onPress: () => navigation.navigate("SignIn") }
-      : { label: t("account.sync.syncNow"), onPress: () => void sync.run() }
+      ? {
+          icon: "log-in-outline" as const,
+          label: t("common.signIn"),
+          onPress: () => navigation.navigate("SignIn"),
+        }
+      : {
+          icon: "refresh" as const,
+          label: t("account.sync.syncNow"),
+          onPress: () => void sync.run(),
+        }
 
   function retryUploads(): void {
     media.clearSyncErrors()
@@ -52,7 +60,7 @@ export function SyncStatusSection(): ReactElement {
           leading={<IconTile {...STATUS_TILES[status]} size={40} />}
           title={t(`account.sync.${status}`, { count: failedCount })}
           subtitle={pendingCount > 0 ? t("account.sync.pending", { count: pendingCount }) : ""}
-          action={<Button {...action} variant="secondary" size="small" />}
+          action={<IconButton {...action} />}
         />
       </Card>
       {failedKeys.slice(0, MAX_SHOWN_FAILURE_COUNT).map((key) => (

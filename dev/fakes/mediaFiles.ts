@@ -43,6 +43,7 @@ export function createFakeMediaFiles(network: Pick<Network, "fetch">): FakeMedia
     },
     remove: async (fileName) => void files.delete(fileName),
     removeAll: async () => files.clear(),
+    clearDownloads: async () => {},
   }
   return mediaFiles
 }

@@ -6,6 +6,7 @@ export const browserNetwork: Network = {
   fetch: (request, signal) => fetch(request, { signal }),
   openSocket,
   subscribe(listener) {
+    listener(navigator.onLine)
     const controller = new AbortController()
     for (const event of ["online", "offline"]) {
       window.addEventListener(event, () => listener(navigator.onLine), controller)

@@ -60,6 +60,11 @@ test("settings", async ({ phone }) => {
   await phone.capture("settings", "display-name")
   await phone.getButton(t("common.close")).click()
 
+  await phone.navigate("DeleteAccount")
+  await phone.capture("delete-account", "default")
+  await phone.captureLongContent("delete-account")
+  await phone.getButton(t("common.back")).click()
+
   await phone.setOffline(true)
   await phone.createRecord("shopping_items", { name })
   await phone.capture("settings", "offline")
@@ -68,7 +73,6 @@ test("settings", async ({ phone }) => {
   await phone.getButton(t("common.cancel")).click()
 
   await phone.getButton(t("account.deleteAccount.title")).click()
-  await phone.capture("delete-account", "default")
   await phone.getButton(t("account.deleteAccount.title")).click()
   await phone.getButton(t("account.deleteAccount.confirm")).click()
   await expect(page.getByText(t("account.errors.network_error"))).toBeVisible()
@@ -93,7 +97,8 @@ test("expired session and full storage", async ({ phone }) => {
 
   await phone.openTab("Home")
   await phone.page.evaluate(() => {
-    window.okawari.device.recordStorage.setMany = () => Promise.reject(new Error("SQLITE_FULL"))
+    window.okawari.services.device.recordStorage.setMany = () =>
+      Promise.reject(new Error("SQLITE_FULL"))
   })
   await phone.createRecord("shopping_items", { name: "leek" })
   await expect(phone.getText(t("account.banner.storageTitle"))).toBeVisible()

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
 
 import { Button } from "@/components/Button"
 import { Card, RowCard } from "@/components/Card"
 import { CheckRow } from "@/components/CheckRow"
-import { ListRow } from "@/components/ListRow"
+import { Icon, type IconName } from "@/components/Icon"
 import { Notice } from "@/components/Notice"
 import { Screen } from "@/components/Screen"
 import { Section } from "@/components/Section"
@@ -13,6 +14,7 @@ import { OfflineBadge } from "@/components/sync/OfflineBadge"
 import { Text } from "@/components/Text"
 import { useDeleteAccount } from "@/hooks/account/useDeleteAccount"
 import { getErrorMessage } from "@/services/api/getErrorMessage"
+import { spacing } from "@/theme/metrics"
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation()
@@ -39,14 +41,14 @@ export function DeleteAccountScreen(): ReactElement {
       </Text>
       <Section title={t("account.deleteAccount.deletedTitle")} level="minor">
         <RowCard>
-          <ListRow icon="book-outline" title={t("account.deleteAccount.journal")} />
-          <ListRow icon="calendar-outline" title={t("account.deleteAccount.lists")} />
-          <ListRow icon="chatbubbles-outline" title={t("account.deleteAccount.messages")} />
+          <ConsequenceRow icon="book-outline" text={t("account.deleteAccount.journal")} />
+          <ConsequenceRow icon="calendar-outline" text={t("account.deleteAccount.lists")} />
+          <ConsequenceRow icon="chatbubbles-outline" text={t("account.deleteAccount.messages")} />
         </RowCard>
       </Section>
       <Section title={t("account.deleteAccount.keptTitle")} level="minor">
         <Card>
-          <ListRow icon="people-outline" title={t("account.deleteAccount.groupRecords")} />
+          <ConsequenceRow icon="people-outline" text={t("account.deleteAccount.groupRecords")} />
         </Card>
       </Section>
       <Section title={t("account.deleteAccount.communityTitle")} level="minor">
@@ -62,3 +64,17 @@ export function DeleteAccountScreen(): ReactElement {
     </Screen>
   )
 }
+
+function ConsequenceRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={22} color="secondaryText" />
+      <Text style={styles.text}>{text}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14 },
+  text: { flex: 1 },
+})

@@ -2,7 +2,8 @@ import { parseJsonObject } from "@/domain/sync/json"
 import { convertToCreate } from "@/domain/sync/localRecord"
 import { sanitizeText } from "@/domain/sync/sanitizeFields"
 import { getData } from "@/services/api/createApi"
-import type { Device } from "@/services/device/device"
+import type { RecordStorage } from "@/services/device/recordStorage"
+import type { SecretStorage } from "@/services/device/secretStorage"
 import type { Media } from "@/services/media/Media"
 import type { QueryCacheStorage } from "@/services/query/QueryCacheStorage"
 import type { StoredValues } from "@/services/sync/loadStorage"
@@ -25,7 +26,8 @@ export interface Session {
 type ProgressListener = (progress: MigrationProgress) => void
 
 interface Dependencies extends SyncDependencies {
-  device: Pick<Device, "recordStorage" | "secretStorage">
+  recordStorage: RecordStorage
+  secretStorage: SecretStorage
   accountStore: AccountStore
   media: Media
   queryCache: QueryCacheStorage
@@ -42,12 +44,12 @@ export class AccountService {
   }
 
   async load(values: StoredValues): Promise<void> {
-    const { device, queryCache } = this.dependencies
+    const { queryCache, secretStorage } = this.dependencies
     const account = parseAccount(values.get(ACCOUNT_KEY) ?? null)
     // The iOS Keychain survives an uninstall, so a token can outlive its account.
     if (!account) return this.removeToken()
     // An unreadable token is an expired session, not a reason to keep the app from opening.
-    const token = await device.secretStorage.getItem(TOKEN_KEY).catch(() => null)
+    const token = await secretStorage.getItem(TOKEN_KEY).catch(() => null)
     await queryCache.open(account.id)
     this.store.setState({ account, token })
   }
@@ -119,7 +121,7 @@ export class AccountService {
     signal: AbortSignal,
     onProgress: ProgressListener,
   ): Promise<void> {
-    const { database, device, media, queryCache, queue } = this.dependencies
+    const { database, media, queryCache, queue, secretStorage } = this.dependencies
     await this.removeToken()
     await this.convertRecordsOfReplacedAccount(account)
     throwIfAborted(signal)
@@ -138,20 +140,20 @@ export class AccountService {
     })
     await queue.flush()
     throwIfAborted(signal)
-    await device.secretStorage.setItem(TOKEN_KEY, token)
+    await secretStorage.setItem(TOKEN_KEY, token)
     throwIfAborted(signal)
     await queryCache.open(account.id)
     this.store.setState({ token })
   }
 
   private async removeLocalData(): Promise<void> {
-    const { database, device, media, queryCache, queue } = this.dependencies
+    const { database, media, queryCache, queue, recordStorage } = this.dependencies
     queue.discardPendingWrites()
     database.removeCursor()
     await queue.flush()
 
     database.clear()
-    for (const key of await device.recordStorage.getAllKeys()) {
+    for (const key of await recordStorage.getAllKeys()) {
       if (key !== ACCOUNT_KEY && key !== FORMAT_VERSION_KEY) queue.remove(key)
     }
     await queue.flush()
@@ -198,7 +200,7 @@ export class AccountService {
 
   // A token that stays behind is removed at the next start, or refused by the server.
   private removeToken(): Promise<void> {
-    return this.dependencies.device.secretStorage.removeItem(TOKEN_KEY).catch(() => {})
+    return this.dependencies.secretStorage.removeItem(TOKEN_KEY).catch(() => {})
   }
 }
 

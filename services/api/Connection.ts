@@ -5,7 +5,6 @@ import type { AccountStore } from "@/stores/accountStore"
 import { ApiError, parseApiError } from "./ApiError"
 
 const DEFAULT_TIMEOUT_MS = 10_000
-/** A proxy answers these when it cannot reach the API. */
 const GATEWAY_STATUSES = [502, 504]
 
 export interface RequestOptions {
@@ -55,14 +54,21 @@ export class Connection {
         throw error instanceof ApiError ? error : new ApiError("network_error", String(error))
       },
     )
-    this.setOffline(GATEWAY_STATUSES.includes(response.status))
-    if (response.status >= 200 && response.status < 300) return response
+    const isSuccess = response.status >= 200 && response.status < 300
+    const error = isSuccess ? null : parseApiError(response.status, response.body)
+    this.setOffline(error !== null && isGatewayError(error))
+    if (!error) return response
 
     // A late 401 for an earlier session says nothing about the current one.
     const isCurrentToken = token !== null && token === this.accountStore.getState().token
     if (response.status === 401 && isCurrentToken) this.onSessionExpired()
-    throw parseApiError(response.status, response.body)
+    throw error
   }
+}
+
+/** True for a proxy that cannot reach the API. The API's own 502 and 504 carry a code. */
+function isGatewayError({ status, body }: ApiError): boolean {
+  return GATEWAY_STATUSES.includes(status) && !("code" in body)
 }
 
 function runWithTimeout<Result>(

@@ -23,8 +23,9 @@ export interface MediaFiles {
   upload(fileName: string, options: UploadOptions): Promise<{ status: number; body: string }>
   /** Does nothing when the file is absent. */
   remove(fileName: string): Promise<void>
-  /** Deletes every file, and the cache of downloaded photos. */
   removeAll(): Promise<void>
+  /** Empties the cache of photos that were loaded from the server. */
+  clearDownloads(): Promise<void>
 }
 
 const getDirectory = (): Directory => new Directory(Paths.document, "media")
@@ -52,6 +53,8 @@ export const expoMediaFiles: MediaFiles = {
   async removeAll() {
     getDirectory().delete()
     getDirectory().create()
+  },
+  async clearDownloads() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
   },
 }

@@ -8,9 +8,19 @@ export interface RecordStorage {
   removeMany(keys: string[]): Promise<void>
 }
 
+// multiGet removes duplicate keys in quadratic time, and merges the calls of one tick. A large
+// journal is therefore read in chunks, one after the other.
+const READ_CHUNK_SIZE = 250
+
 export const expoRecordStorage: RecordStorage = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
-  getMany: (keys) => AsyncStorage.multiGet(keys),
+  async getMany(keys) {
+    const entries = []
+    for (let index = 0; index < keys.length; index += READ_CHUNK_SIZE) {
+      entries.push(...(await AsyncStorage.multiGet(keys.slice(index, index + READ_CHUNK_SIZE))))
+    }
+    return entries
+  },
   setMany: (entries) => AsyncStorage.multiSet(entries),
   removeMany: (keys) => AsyncStorage.multiRemove(keys),
 }

@@ -11,7 +11,10 @@ import { expoSecretStorage } from "./secretStorage"
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 )
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }))
+jest.mock("expo-network", () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: async () => ({ isConnected: false }),
+}))
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   getItemAsync: jest.fn(),
@@ -33,6 +36,11 @@ test("record storage reads what was set and not removed", async () => {
   ])
 })
 
+test("record storage returns every key of a read that spans several chunks", async () => {
+  const keys = Array.from({ length: 600 }, (_, index) => `record/${index}`)
+  expect((await expoRecordStorage.getMany(keys)).map(([key]) => key)).toEqual(keys)
+})
+
 test("a secret is kept out of backups to other phones", async () => {
   await expoSecretStorage.setItem("sessionToken", "secret")
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("sessionToken", "secret", {
@@ -47,6 +55,11 @@ test("the network reports a link without validated internet access as connected"
   emitState({ isConnected: true, isInternetReachable: false })
   emitState({ isConnected: false })
   expect(listener.mock.calls).toEqual([[true], [false]])
+})
+
+test("the network reports airplane mode at the start", async () => {
+  const isConnected = await new Promise((resolve) => expoNetwork.subscribe(resolve))
+  expect(isConnected).toBe(false)
 })
 
 describe("media files", () => {
@@ -82,10 +95,14 @@ describe("media files", () => {
     expect(expoMediaFiles.exists("b.jpg")).toBe(false)
   })
 
-  test("removeAll also clears the downloaded photos", async () => {
+  test("removeAll deletes every file", async () => {
     await expoMediaFiles.write("c.jpg", bytes)
     await expoMediaFiles.removeAll()
     expect(expoMediaFiles.exists("c.jpg")).toBe(false)
+  })
+
+  test("clearDownloads empties the image cache on disk", async () => {
+    await expoMediaFiles.clearDownloads()
     expect(Image.clearDiskCache).toHaveBeenCalled()
   })
 })

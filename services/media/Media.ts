@@ -130,11 +130,12 @@ export class Media {
     }
   }
 
-  /** Deletes every file. The caller removes the stored keys. */
+  /** Deletes every file and download. The caller removes the stored keys. */
   async clear(): Promise<void> {
     this.files.clear()
     this.publishRevision()
     await this.dependencies.mediaFiles.removeAll()
+    await this.dependencies.mediaFiles.clearDownloads()
   }
 
   private async addFile(

@@ -114,6 +114,13 @@ describe("a corrupt value", () => {
   )
 })
 
+test("storage that cannot be read at all fails the start and keeps the session", async () => {
+  const { device, storage, restart } = await startSignedInApp()
+  storage.getMany = () => Promise.reject(new Error("disk I/O error"))
+  await expect(restart()).rejects.toThrow("None of the 2 stored values is readable")
+  expect(device.secretStorage.values.size).toBe(1)
+})
+
 test("storage of a newer format is refused and left untouched", async () => {
   const values = new Map([["formatVersion", "2"]])
   await expect(startHeadlessApp(values)).rejects.toThrow("formatVersion 2 is newer")

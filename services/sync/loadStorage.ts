@@ -23,12 +23,18 @@ async function readEntries(
   }
 }
 
-/** Reads every stored value. Rejects, changing nothing, when a newer release wrote them. */
+/**
+ * Reads every stored value. Rejects, changing nothing, when a newer release wrote them or when
+ * storage as a whole fails, since opening with an empty journal would look like data loss.
+ */
 export async function loadStorage(
   storage: RecordStorage,
   queue: StorageQueue,
 ): Promise<StoredValues> {
   const values = new Map(await readEntries(storage, await storage.getAllKeys()))
+  if (values.size > 1 && [...values.values()].every((text) => text === null)) {
+    throw new Error(`None of the ${values.size} stored values is readable`)
+  }
   const formatVersion = Number(values.get(FORMAT_VERSION_KEY))
   if (formatVersion > STORAGE_FORMAT_VERSION) {
     throw new Error(

@@ -39,6 +39,7 @@ export function createIndexedDbMediaFiles(): MediaFiles {
       files.delete(fileName)
       await del(fileName, store)
     },
+    clearDownloads: async () => {},
     async removeAll() {
       files.clear()
       await clear(store)
