@@ -179,3 +179,19 @@ test("an invite link survives a restart and Google sign-in, and asks before join
   )
   expect(migratedRecipes).toMatchObject([{ title: "Guest recipe", ownerId: expect.any(String) }])
 })
+
+test("scrolling up a long chat loads its older pages", async ({ phone }) => {
+  await signIn(phone)
+  const groupId = await createGroup(phone)
+  for (let number = 1; number <= 45; number += 1)
+    await sendMessage(phone, groupId, `Line ${number}`)
+  await phone.navigate("Group", { groupId, section: "chat" })
+  await expect(phone.getText("Line 45")).toBeInViewport()
+
+  await phone.getText("Line 45").hover()
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -2000)
+    expect(await phone.getText("Line 1").count()).toBe(1)
+  }).toPass()
+})

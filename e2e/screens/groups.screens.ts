@@ -158,16 +158,22 @@ test("a lively group", async ({ phone, openPhone }) => {
 test("a slow and then failing server", async ({ phone }) => {
   await signIn(phone)
   const groupId = await createGroup(phone)
-  const failure = Promise.withResolvers<void>()
-  await phone.page.route(`${API_URL}/groups/*/feed*`, async (route) => {
-    await failure.promise
-    const json = { code: "service_unavailable", message: "Unavailable" }
-    await route.fulfill({ status: 503, json, headers: { "Access-Control-Allow-Origin": "*" } })
-  })
+  for (const [section, resource] of [
+    ["meals", "feed"],
+    ["requests", "requests"],
+    ["chat", "messages"],
+  ] as const) {
+    const failure = Promise.withResolvers<void>()
+    await phone.page.route(`${API_URL}/groups/*/${resource}*`, async (route) => {
+      await failure.promise
+      const json = { code: "service_unavailable", message: "Unavailable" }
+      await route.fulfill({ status: 503, json, headers: { "Access-Control-Allow-Origin": "*" } })
+    })
 
-  await phone.navigate("Group", { groupId })
-  await phone.capture("group-meals", "loading")
-  failure.resolve()
-  await expect(phone.getButton(phone.t("common.retry"))).toBeVisible()
-  await phone.capture("group-meals", "error")
+    await phone.navigate("Group", { groupId, section })
+    await phone.capture(`group-${section}`, "loading")
+    failure.resolve()
+    await expect(phone.getButton(phone.t("common.retry"))).toBeVisible()
+    await phone.capture(`group-${section}`, "error")
+  }
 })

@@ -11,7 +11,7 @@ import type { ChatMessage, MessagePage } from "@/services/groups/types"
 
 import { groupKeys } from "./useGroups"
 
-export const messageKeys = {
+const messageKeys = {
   list: (groupId: string) => [...groupKeys.allGroupData, groupId, "messages"] as const,
 }
 

@@ -4,7 +4,7 @@ export const groups: Translation<"groups"> = {
   title: "グループ",
   guest: {
     title: "みんなでごはんを楽しもう",
-    message: "サインインすると、パートナーや家族、友だちとグループを作れます。",
+    message: "ログインすると、パートナーや家族、友だちとグループを作れます。",
     share: "一週間を共有",
     shareCaption: "レシピも献立も買い物リストも一緒に",
     feed: "だれが何を作ったかがわかる",
@@ -49,7 +49,7 @@ export const groups: Translation<"groups"> = {
     alreadyMember: "「{{name}}」には参加済みです",
     open: "グループを開く",
     guestTitle: "招待が届いています",
-    guestMessage: "サインインするとグループを確認できます。参加する前におたずねします。",
+    guestMessage: "ログインするとグループを確認できます。参加する前におたずねします。",
   },
   invite: {
     title: "メンバーを招待",
@@ -111,8 +111,8 @@ export const groups: Translation<"groups"> = {
     chat: "チャット",
     chatWithUnread: "チャット、未読あり",
     aloneMessage: "メンバーはまだあなただけです。",
-    goneTitle: "このグループのメンバーではありません",
-    goneMessage: "あなたのレシピと記録はそのまま残っています。",
+    goneTitle: "メンバーではなくなりました",
+    goneMessage: "自分のレシピと記録は残っています。",
     goneAction: "グループ一覧へ",
   },
   feed: {
@@ -128,7 +128,7 @@ export const groups: Translation<"groups"> = {
     openRecipe: "レシピを見る",
     options: "{{title}}のメニュー",
     emptyTitle: "まだ記録がありません",
-    emptyMessage: "メンバーが共有したごはんが、ここに並びます。",
+    emptyMessage: "共有されたごはんが、ここに並びます。",
     logMeal: "ごはんを記録",
   },
   activity: {
@@ -177,7 +177,7 @@ export const groups: Translation<"groups"> = {
     signIn: "Googleで続ける",
     or: "または",
     failed:
-      "Googleでのサインインが完了しませんでした。もう一度試すか、メールアドレスをお使いください。",
+      "Googleでのログインが完了しませんでした。もう一度試すか、メールアドレスをお使いください。",
   },
   errors: {
     group_not_found: "このグループのメンバーではありません。",
@@ -191,7 +191,7 @@ export const groups: Translation<"groups"> = {
       "リクエストは1グループにつき30件までです。先にどれかを取り消してください。",
     invalid_id_token: "Googleで本人確認ができませんでした。もう一度お試しください。",
     email_not_verified:
-      "Googleではこのアドレスを確認できません。メールのコードでサインインしてください。",
+      "Googleではこのアドレスを確認できません。メールのコードでログインしてください。",
     identity_provider_unavailable:
       "Googleに接続できません。もう一度試すか、メールアドレスをお使いください。",
   },
