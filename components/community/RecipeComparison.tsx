@@ -82,10 +82,12 @@ function RecipeTile({ recipe, caption }: { recipe: Recipe; caption: string }): R
         isFullWidth
         style={styles.cover}
       />
-      <Text variant="rowTitle" numberOfLines={3}>
+      <Text variant="rowTitle" numberOfLines={3} maxFontSizeMultiplier={1.5}>
         {recipe.title}
       </Text>
-      <Text variant="caption">{caption}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {caption}
+      </Text>
     </View>
   )
 }

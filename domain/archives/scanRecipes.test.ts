@@ -50,7 +50,16 @@ function convertToZip64(zip: Uint8Array) {
   return new Uint8Array(Buffer.concat([zip.subarray(0, endOffset), records, end.fill(0xff, 8, 20)]))
 }
 
+/** Declares an entry's expanded size in a ZIP64 extra field instead of its header. */
+function createZipWithZip64Field() {
+  const content = toBytes(SOUP)
+  const field = new Uint8Array(new BigUint64Array([BigInt(content.length)]).buffer)
+  const zip = zipSync({ "a.json": [content, { extra: { 1: field } }] })
+  return editHeader(zip, (header) => header.setUint32(24, 0xffffffff, true))
+}
+
 it.each([
+  ["a ZIP64 extra field", createZipWithZip64Field()],
   ["a single JSON file", toBytes(SOUP)],
   ["a byte-order mark", toBytes(`\ufeff${JSON.stringify(SOUP)}`)],
   ["an upper-case extension in a subdirectory", createZip({ "a/b/RECIPE.JSON": SOUP })],

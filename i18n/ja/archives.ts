@@ -31,7 +31,7 @@ export const archives: Translation<"archives"> = {
     reading: "ファイルを読み込んでいます",
     saving: "記録に追加しています",
     exporting: "バックアップを作成しています",
-    hint: "終わるまでアプリを開いたままにしてください。",
+    hint: "アプリを開いたままお待ちください。",
     stop: "中止",
   },
   import: {
@@ -75,7 +75,7 @@ export const archives: Translation<"archives"> = {
     duplicate: "すでに登録されています",
     noTitle: "料理名がありません",
     notRecipe: "レシピが見つかりません",
-    invalidJson: "壊れているか、レシピのファイルではありません",
+    invalidJson: "壊れているか、対応していない形式です",
     invalidEncoding: "文字コードが UTF-8 ではありません",
     corruptEntry: "ファイルのこの部分が壊れています",
     entryTooLarge: "50 MB を超えています",

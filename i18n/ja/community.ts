@@ -15,8 +15,7 @@ export const community: Translation<"community"> = {
   },
   guest: {
     title: "みんなの台所をのぞいてみよう",
-    message:
-      "ログインすると「みんなのレシピ」を無料で見られます。今の記録もそのまま引き継がれます。",
+    message: "ログインすれば無料で見られます。今の記録もそのまま引き継がれます。",
     browse: "新しい料理に出会う",
     browseHint: "公式レシピと、みんなの家庭料理",
     favorite: "お気に入りに保存",
