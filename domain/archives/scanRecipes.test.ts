@@ -54,8 +54,12 @@ function convertToZip64(zip: Uint8Array) {
 function createZipWithZip64Field() {
   const content = toBytes(SOUP)
   const field = new Uint8Array(new BigUint64Array([BigInt(content.length)]).buffer)
-  const zip = zipSync({ "a.json": [content, { extra: { 1: field } }] })
-  return editHeader(zip, (header) => header.setUint32(24, 0xffffffff, true))
+  // fflate refuses to write the ZIP64 field's id, so the id is set afterwards.
+  const zip = zipSync({ "a.json": [content, { extra: { 0x6666: field } }] })
+  return editHeader(zip, (header) => {
+    header.setUint32(24, 0xffffffff, true)
+    header.setUint16(46 + "a.json".length, 1, true)
+  })
 }
 
 it.each([
