@@ -14,9 +14,14 @@ import { listWrites } from "./WriteLedger"
 /** Text that the simulation writes once, so that applying it twice is a repeated write. */
 export const UNIQUE_TEXT_PREFIX = "edit-"
 
+interface PullEntry {
+  recordId: string
+  record: JsonObject | null
+}
+
 interface ResponseBody {
   results?: PushResult[]
-  entries?: { record: JsonObject | null }[]
+  entries?: PullEntry[]
 }
 
 /** The real server. Each request also goes to the reference model, and the two must agree. */
@@ -74,7 +79,8 @@ export class CheckedServer {
 
     const userId = this.userIdsByToken.get(request.headers.authorization!.split(" ")[1]!)!
     const { changes = [] } = JSON.parse(request.body.toString()) as { changes?: PushedChange[] }
-    const { results = [], entries = [] } = JSON.parse(response.body.toString()) as ResponseBody
+    const body = JSON.parse(response.body.toString()) as ResponseBody
+    const { results = [], entries = [] } = body
     changes.forEach((change, index) => {
       const isRepeat = this.model.hasOutcome(change.changeId)
       const isApplied = this.model.push(userId, change)
@@ -91,7 +97,18 @@ export class CheckedServer {
     for (const item of [...results, ...entries]) {
       if ("record" in item && item.record) this.assertReadable(userId, item.record)
     }
-    return toResponse(response)
+    this.sortEntries(entries)
+    return Response.json(body)
+  }
+
+  /** The order within a page depends on random ids, and would keep a seed from repeating. */
+  private sortEntries(entries: PullEntry[]): void {
+    const recordIds = [...this.model.records.keys()]
+    entries.sort(
+      (first, second) =>
+        recordIds.indexOf(first.recordId) - recordIds.indexOf(second.recordId) ||
+        String(first.record?.steps).localeCompare(String(second.record?.steps)),
+    )
   }
 
   private assertNotRepeated({ recordId, changedFields, baseFields }: PushedChange): void {

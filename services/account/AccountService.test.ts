@@ -69,6 +69,14 @@ describe("sign-in", () => {
     expect(storedKeys).not.toContain("cursor")
   })
 
+  test("leaves the user a guest until the account is stored", async () => {
+    const { account, storage } = await startHeadlessApp()
+    storage.isFull = true
+    void account.signIn(SESSION)
+    await settle()
+    expect(account.store.getState().account).toBeNull()
+  })
+
   test("offers the server only the user's own records", async () => {
     const { account, listRequests, syncedRecipe } = await startWithExpiredSession()
     await account.signIn(SESSION)

@@ -126,10 +126,14 @@ export class AccountService {
     await this.convertRecordsOfReplacedAccount(account)
     throwIfAborted(signal)
 
-    this.setAccount(account)
+    const storedAccount = toStoredAccount(account)
+    queue.set(ACCOUNT_KEY, storedAccount)
     database.removeCursor()
     media.markUploadsUnverified()
     await queue.flush()
+    throwIfAborted(signal)
+    // Not before it is stored: a crash would leave a guest with records made for this account.
+    this.store.setState({ account: storedAccount })
     const { importsMonth: month, importsUsedThisMonth: count } = useGuestImportCount.getState()
     await migrateRecords(this.dependencies, {
       token,
@@ -189,19 +193,21 @@ export class AccountService {
     const currentAccount = this.store.getState().account
     const isRenamed =
       currentAccount?.id === account.id && currentAccount.displayName !== account.displayName
-    if (isRenamed) this.setAccount(account)
-  }
-
-  private setAccount({ id, email, displayName }: Account): void {
-    const account = { id, email, displayName }
-    this.dependencies.queue.set(ACCOUNT_KEY, account)
-    this.store.setState({ account })
+    if (!isRenamed) return
+    const storedAccount = toStoredAccount(account)
+    this.dependencies.queue.set(ACCOUNT_KEY, storedAccount)
+    this.store.setState({ account: storedAccount })
   }
 
   // A token that stays behind is removed at the next start, or refused by the server.
   private removeToken(): Promise<void> {
     return this.dependencies.secretStorage.removeItem(TOKEN_KEY).catch(() => {})
   }
+}
+
+/** The server's account has further fields, which queries read when they need them. */
+function toStoredAccount({ id, email, displayName }: Account): Account {
+  return { id, email, displayName }
 }
 
 function parseAccount(text: string | null): Account | null {
