@@ -1,5 +1,6 @@
 import logging
 import threading
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from functools import cache
 from typing import cast
@@ -22,19 +23,20 @@ HEARTBEAT_INTERVAL_SECONDS = 1
 HEARTBEAT_EXPIRY_SECONDS = 6
 
 logger = logging.getLogger(__name__)
-# One job at a time bounds the worker's memory; its other threads stay free for mail.
-recognition_lock = threading.Lock()
+# Jobs run one at a time and always on the same thread, because the allocator keeps freed memory
+# per thread. This bounds the worker's memory, while mail is still sent in parallel.
+recognition_executor = ThreadPoolExecutor(max_workers=1)
 load_recognizer = cache(Recognizer)
 
 
 @shared_task(name=EXTRACT_RECIPE_TASK, ignore_result=True)
 def extract_recipe(job_id: str) -> None:
-    run_job(Settings(), job_id)
+    recognition_executor.submit(run_job, Settings(), job_id).result()
 
 
 def run_job(settings: Settings, job_id: str) -> None:
     keys = get_job_keys(settings, job_id)
-    with recognition_lock, Redis.from_url(settings.redis_url) as redis:
+    with Redis.from_url(settings.redis_url) as redis:
         images = cast(list[bytes], redis.lrange(keys.images, 0, -1))
         if not images:
             return

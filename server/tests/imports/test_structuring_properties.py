@@ -2,7 +2,7 @@ import cProfile
 import pstats
 
 import pytest
-from hypothesis import given
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from okawari.imports.schemas import MAX_TEXT_LENGTH
@@ -43,6 +43,7 @@ def test_no_input_text_is_lost(structure, templates):
 
 
 @structurers
+@settings(suppress_health_check=[HealthCheck.too_slow])
 @given(text=st.text() | st.lists(st.sampled_from(FRAGMENTS), max_size=40).map("".join))
 def test_any_text_gives_a_draft_without_empty_entries(structure, text):
     draft = structure(text)

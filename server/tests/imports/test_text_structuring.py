@@ -117,3 +117,14 @@ def test_servings_that_the_field_cannot_hold_stay_in_the_note(line, expected):
     draft = structure_text(f"Rice\n{line}\n1 cup rice")
 
     assert (draft.servings, draft.note) == (expected, line)
+
+
+def test_a_block_of_phrases_after_the_list_is_the_steps():
+    draft = structure_text("Greens\n\n1 cabbage\noil\n\nhot pan, oil first\ncabbage in for a bit")
+
+    assert draft.steps == ["hot pan, oil first", "cabbage in for a bit"]
+
+
+@pytest.mark.parametrize("line", ["1 store bought pie crust", "1 roast chicken", "1 本 にんじん"])
+def test_an_amount_is_not_taken_for_a_step_number(line):
+    assert structure_text(f"Pie\n2 eggs\n{line}").ingredients == ["2 eggs", line]

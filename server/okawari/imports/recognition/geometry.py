@@ -8,10 +8,10 @@ import numpy as np
 from okawari.imports.recognition.engine import Engine, Pixels, Quad
 
 # The first detection only locates the text, so a small image is enough.
-SURVEY_SIDE = 800
+SURVEY_SIDE = 736
 # The second detection scales the text to this height, within these bounds.
 TARGET_TEXT_HEIGHT = 36
-MAX_DETECTION_PIXEL_COUNT = 1_300_000
+MAX_DETECTION_PIXEL_COUNT = 1_000_000
 MAX_DETECTION_SIDE = 1900
 ORIENTATION_SAMPLE_COUNT = 4
 ORIENTATION_SAMPLE_WIDTH_IN_HEIGHTS = 7

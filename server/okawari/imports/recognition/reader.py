@@ -29,8 +29,10 @@ MIN_JAPANESE_CHARACTER_SHARE = 0.15
 CERTAIN_CONFIDENCE = 0.985
 # The left margin, vertical margin and width scale of each further reading of a line.
 EXTRA_VIEWS = [(0.3, 0.0, 1.0), (0.2, -0.1, 1.0), (0.2, 0.0, 1.4)]
-# Bounds the time for a dense page. The unit is a line's width divided by its height.
-EXTRA_VIEW_BUDGET = 110
+# Reading time follows a line's length: its width divided by its height. Extra views fill a page's
+# total up to the target, and even a dense page gets the minimum, for its fractions.
+TARGET_TOTAL_LENGTH = 520
+MIN_EXTRA_LENGTH = 130
 AMOUNT_COLUMN_WIDTH_IN_HEIGHTS = 2.5
 
 
@@ -68,15 +70,21 @@ class LineReader:
     def _read_latin_lines(
         self, page: Pixels, quads: list[Quad], first_views: list[Probabilities]
     ) -> list[Reading]:
-        """Spend the extra views on the shortest lines first, since those are the ingredients."""
+        """Spend the extra views on fractions, then on short lines: those are the ingredients."""
         readings = [decode_greedily(view, self._decoder.characters) for view in first_views]
         lengths = [
             max(width / max(height, 1), MIN_LINE_WIDTH / LINE_HEIGHT)
             for width, height in map(measure_quad, quads)
         ]
         has_amount_column = sum(is_amount_only(reading.text) for reading in readings) >= 2
-        remaining_budget = float(EXTRA_VIEW_BUDGET)
-        for index in np.argsort(lengths):
+        remaining_budget = max(TARGET_TOTAL_LENGTH - sum(lengths), MIN_EXTRA_LENGTH) / len(
+            EXTRA_VIEWS
+        )
+        priorities = [
+            (not may_have_fraction(reading), length)
+            for reading, length in zip(readings, lengths, strict=True)
+        ]
+        for index in sorted(range(len(quads)), key=priorities.__getitem__):
             quad, views = quads[index], [first_views[index]]
             if needs_extra_views(readings[index]) and lengths[index] < remaining_budget:
                 remaining_budget -= lengths[index]
@@ -122,13 +130,17 @@ class LineReader:
         return reading
 
 
+def may_have_fraction(reading: Reading) -> bool:
+    return read_fraction(reading.text) is not None or has_suspect_amount(reading.text)
+
+
 def needs_extra_views(reading: Reading) -> bool:
     """A confident reading can still have dropped or garbled the fraction that starts its line."""
     if min(reading.confidence, reading.digit_confidence) < CERTAIN_CONFIDENCE:
         return True
-    has_whole_amount = split_amount(reading.text)[0].isdecimal() and not read_fraction(reading.text)
+    has_whole_amount = split_amount(reading.text)[0].isdecimal()
     is_ingredient = classify_line(reading.text) in (Kind.MEASURED, Kind.FRAGMENT)
-    return is_ingredient and (not has_whole_amount or has_suspect_amount(reading.text))
+    return is_ingredient and (not has_whole_amount or may_have_fraction(reading))
 
 
 def has_free_left_margin(quad: Quad, quads: list[Quad]) -> bool:

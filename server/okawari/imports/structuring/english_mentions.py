@@ -1,6 +1,7 @@
 """Finds the ingredients that an English sentence names, with their amounts."""
 
 import re
+from dataclasses import replace
 
 from okawari.imports.structuring.english_numbers import DIGITS, UNIT, convert_numbers
 from okawari.imports.structuring.mentions import Mention
@@ -24,6 +25,7 @@ TOKEN = re.compile(rf"{NUMBER.pattern}|\b{PHRASE}\b|[^\W\d_]+(?:['-][a-z]+)*|[,.
 AMOUNT = rf"\b(?:an?|{NUMBER.pattern}) {UNIT}"
 AMOUNT_OF_EACH = re.compile(rf"({AMOUNT}) each(?: of)? ([a-z, ]{{3,60}}? and [a-z]+(?: [a-z]+)?)")
 SAME_AMOUNT = re.compile(rf"({AMOUNT})( [a-z, ]{{3,40}} )the same(?: amount)? of")
+CONTAINER_SIZE = re.compile(rf"(?<=[\da] )\d{{1,4}}[ -]?{UNIT} (?=(?:can|tin|jar|pack|bag|box))")
 # Words after which a noun is an ingredient, even one that no word list has.
 ADDING_PHRASES = re.compile(
     r"(?:\badd|(?:stir|fold|mix|throw|toss|tip|pour) in|\bsome"
@@ -47,7 +49,7 @@ MAX_NAME_WORD_COUNT = 5
 
 def find_english_mentions(sentence: str) -> list[Mention]:
     text = convert_numbers(sentence.lower().replace("’", "'"))
-    tokens = TOKEN.findall(expand_shared_amounts(text))
+    tokens = TOKEN.findall(expand_shared_amounts(CONTAINER_SIZE.sub("", text)))
     mentions: list[Mention] = []
     index, previous_unit = 0, ""
     while index < len(tokens):
@@ -60,7 +62,9 @@ def find_english_mentions(sentence: str) -> list[Mention]:
             continue
         if not amount:
             amount, name_end = read_trailing_amount(tokens, name_end)
-        mentions.append(create_mention(name, amount))
+        # "The two eggs" restates an amount instead of adding to it.
+        is_restated = get_token(tokens, index - 1) == "the"
+        mentions.append(replace(create_mention(name, amount), replaces_amount=is_restated))
         previous_unit = amount[-1] if len(amount) > 1 else previous_unit
         index = name_end
     return mentions

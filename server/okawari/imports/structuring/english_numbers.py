@@ -84,14 +84,21 @@ def format_fraction(match: re.Match[str]) -> str:
     return f"{numerator}/{DENOMINATORS[match[2]]}"
 
 
+def format_unit_and_a_half(match: re.Match[str]) -> str:
+    return f"{match[1] or 1} 1/2 {match[2]}"
+
+
 def convert_numbers(text: str) -> str:
     """Rewrite the numbers of lower-case `text` in digits: "a cup and a half" is "1 1/2 cup"."""
     text = re.sub(CARDINAL, parse_cardinal, text)
+    text = re.sub(r"(?<=\d),(?=\d{3}\b)", "", text)
     text = re.sub(r"(?<=\d) point (?=\d)", ".", text)
     text = re.sub(r"\bhalf a dozen\b", "6", text)
     text = re.sub(r"\ba dozen\b", "12", text)
     text = re.sub(r"\b(?:a )?couple(?: of)?\b", "2", text)
-    text = re.sub(rf"\b(?:an?|1) ({UNIT}) and a half\b", r"1 1/2 \1", text)
+    text = re.sub(
+        rf"\b(?:(\d+) |an? )?({UNIT}) and a half\b(?! {UNIT}\b)", format_unit_and_a_half, text
+    )
     text = re.sub(r"(?<=\d) and (?:a half|half(?! an?\b))\b", " 1/2", text)
     text = re.sub(r"(?<=\d) and a quarter\b", " 1/4", text)
     # "In half" and "into quarters" describe a cut, and "half and half" is a cream.

@@ -48,7 +48,7 @@ LIST_INTRODUCTION = re.compile(
     rf"\b(?:ingredients?|{SPEAKER}(?: going to| gonna| also)? need|(?:i|we)(?:'ve got| have))\b",
     re.IGNORECASE,
 )
-ASIDE = re.compile(rf"\?|\b{PHRASES['aside_phrases']}\b", re.IGNORECASE)
+ASIDE = re.compile(rf"\?|^(?:is|are|did) |\b{PHRASES['aside_phrases']}\b", re.IGNORECASE)
 # Instructions that have no cooking verb, or one that is more often an adjective.
 VERBLESS_ACTION = re.compile(
     r"(?:brown|warm|oven)\b|(?:let|leave|turn|take|put) (?:it|them|that)\b", re.IGNORECASE

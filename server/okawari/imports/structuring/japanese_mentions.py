@@ -32,7 +32,7 @@ KNOWN_FOOD = (
 )
 KATAKANA = "[ァ-ヶー]"
 NON_FOOD = create_alternation(JAPANESE["non_foods"])
-LINK = r"(?:[をはがも、 ]|だいたい|大体|約|あと){0,3}"
+LINK = r"(?:[をはがも、 ]|だいたい|大体|約|あと|お?茶碗|おたま){0,3}"
 MENTION = re.compile(
     rf"(?P<non_food>{NON_FOOD}(?!{KATAKANA}|の素)|水(?:に[さとつ晒浸]|で[洗冷]|を[切き]))"
     rf"|(?:(?P<leading_amount>{AMOUNT})の)?"

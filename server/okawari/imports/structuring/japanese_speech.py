@@ -15,7 +15,7 @@ LEADING_FILLERS = re.compile(
     r"|まあ|あのね|なんか|あとは|あと|どうも|で(?![きしす])|あっ?(?=[、 ]))[、 ]?)+"
 )
 NUMBER = r"[\d０-９一二三四五六七八九十百半/.]{1,6}"
-MEASURE = rf"(?:{UNIT}|分|秒|時間|度|センチ)"
+MEASURE = rf"(?:{UNIT}|分|秒|時間|度)"
 CORRECTION = re.compile(
     rf"(?P<old_spoon>{SPOON})?{NUMBER}(?P<old_measure>{MEASURE})?"
     r"(?:[、。\s]{0,2}(?:あっ?|いや|違う|ちがう|ちゃう|じゃなくて|じゃない|ではなく|間違えた|ごめん|やっぱり?)){1,4}"
@@ -40,7 +40,7 @@ TITLES = [
 # These forms also occur in steps, so they give a title only before the first step.
 OPENING_TITLES = [
     re.compile(r"(?P<title>[^、。]{2,15}?)を?(?:やり|いき)ます"),
-    re.compile(r"(?P<title>[^、。\d]{1,12}[^ぁ-ん、。\d])(?:です)?。?$"),
+    re.compile(r"(?P<title>[^、。\d]{1,12}[^ぁ-ん、。\d])(?:です|ね)?。?$"),
 ]
 NON_TITLE = re.compile(
     r"完成|出来上が|できあが|終わり|ポイント|コツ|大事|^(?:タレ|たれ|ソース|生地)$|を|[てい]$|材料|録音|テスト"

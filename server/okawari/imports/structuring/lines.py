@@ -20,7 +20,7 @@ from okawari.imports.structuring.words import (
     is_japanese,
     join_text,
 )
-from okawari.imports.vocabulary import ENGLISH, create_alternation
+from okawari.imports.vocabulary import ENGLISH, JAPANESE, create_alternation
 
 
 class Marker(Enum):
@@ -46,24 +46,29 @@ class Line:
         return Kind.SUBHEADING if self.marker is Marker.HEADING and is_plain else kind
 
 
-INGREDIENT_WORDS = FOODS | UNITS | VAGUE_AMOUNTS | ENGLISH["varieties"] | ENGLISH["descriptors"]
-# The word after a step number that has no punctuation, as in "2 Heat the oil".
-NUMBERED_STEP_VERB = create_alternation(
-    (VERBS | ENGLISH["sentence_openers"] | {"in a"}) - INGREDIENT_WORDS - {"in", "to", "top"}
+NON_VERBS = FOODS | UNITS | VAGUE_AMOUNTS | ENGLISH["varieties"] | ENGLISH["descriptors"]
+STEP_OPENER = create_alternation((VERBS | ENGLISH["sentence_openers"]) - NON_VERBS - {"to"})
+# A number without punctuation is a step's in "2 Heat the oil", but not in "1 roast chicken".
+SENTENCE_START = (
+    rf"(?!of)[a-z]+ the |{STEP_OPENER}(?: [a-z]+){{0,3}}"
+    r" (?:the|a|in|into|to|with|and|until|on|at|for \d+)\b"
+    rf"|(?!{create_alternation(JAPANESE['units'])})[ァ-ヶ一-龠].{{0,30}}[をにで]"
 )
 MARKERS = {
     Marker.HEADING: re.compile(r"#{1,6}\s+"),
     Marker.NUMBER: re.compile(
         r"(?:step\s*\d{1,2}\s*[:.)-]?|\d{1,2}(?:[.．](?!\d)|\.(?=\d{2,}[度℃分])|[)）、])"
-        r"|\d{1,2} (?=[ァ-ヶ一-龠].{0,30}[をにで]|" + NUMBERED_STEP_VERB + " |(?!of)[a-z]+ the )"
-        r"|[(（]\d{1,2}[)）](?!\s*[a-z]*\d)|[①-⑳❶-❿]|\d️?⃣)\s*",
+        rf"|\d{{1,2}} (?={SENTENCE_START})"
+        r"|[(（]\d{1,2}[)）](?!\s*[a-z]*\d)|[①-⑳❶-❿]|\d\ufe0f?\u20e3)\s*",
         re.IGNORECASE,
     ),
     Marker.BULLET: re.compile(
-        r"(?:[-*+]\s*)?\[[ xX]?\]\s*|(?:[-*+–—•‣◦▪▫·・･●○◯■□◆◇▢☐☑✓✔✅►▶→]️?\s*)+"
+        r"(?:[-*+]\s*)?\[[ xX]?\]\s*|(?:[-*+–—•‣◦▪▫·・･●○◯■□◆◇▢☐☑✓✔✅►▶→]\ufe0f?\s*)+"
     ),
 }
-INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u2060\ufeff\ud800-\udfff]")
+INVISIBLE_CHARACTERS = re.compile(
+    r"\x1b\[[\d;]{0,20}m|[\x00-\x08\x0e-\x1f\x7f\u200b\u2060\ufeff\ud800-\udfff]"
+)
 # The "[10/01, 18:02] Name:" that a chat app puts before each copied message.
 CHAT_PREFIX = re.compile(r"\[[\d/.,: APMapm\u202f-]{4,30}\] ?[^:]{1,30}: ")
 LONE_STEP_NUMBER = re.compile(
@@ -163,7 +168,7 @@ def split_inline_lists(line: Line) -> list[Line]:
         items = split_items(content) if heading.kind is Kind.INGREDIENTS_HEADING else [content]
         lines += [
             heading,
-            *(replace(create_line(item.strip()), is_doubtful=line.is_doubtful) for item in items),
+            *(create_line(item.strip()) for item in items),
         ]
     return lines
 

@@ -10,7 +10,7 @@ class Mention:
     line: str
     # The terms by which a later sentence can refer to this ingredient.
     terms: frozenset[str]
-    is_correction: bool = False
+    replaces_amount: bool = False
 
     @property
     def has_amount(self) -> bool:
@@ -27,7 +27,7 @@ def merge_mentions(mentions: list[Mention]) -> list[str]:
             index = len(merged)
         elif not mention.has_amount:
             continue
-        elif not mention.is_correction and (
+        elif not mention.replaces_amount and (
             merged[index].has_amount or merged[index].name not in mention.terms
         ):
             index = len(merged)

@@ -35,6 +35,7 @@ ROLE_REGIONS = {
     Role.STEP_SECTION: Region.STEPS,
 }
 LOOKAHEAD_LINE_COUNT = 4
+MIN_PHRASE_WORD_COUNT = 4
 MAX_UNMEASURED_INGREDIENT_LENGTH = 90
 
 
@@ -205,6 +206,8 @@ class RoleAssigner:
         line, following = self.lines[index], self.get_following(index)
         if self.is_unmarked_section(index):
             return Role.INGREDIENT_SECTION
+        if self.starts_terse_steps(index):
+            return Role.STEP
         if contains_food(line.text) or line.marker is Marker.BULLET:
             return Role.INGREDIENT
         if line.text.startswith(("(", "（")) or line.text.endswith(("!", "?")):
@@ -214,6 +217,14 @@ class RoleAssigner:
         if following and following[0].kind is Kind.INSTRUCTION and index > self.last_steps_heading:
             return Role.STEP_SECTION
         return Role.NOTE
+
+    def starts_terse_steps(self, index: int) -> bool:
+        """Recognize a block of phrases without verbs after the list: "hot pan, onions first"."""
+        block = [self.lines[index], *self.get_rest_of_block(index)]
+        is_after_list = index > max(self.last_measured_line, self.last_steps_heading)
+        is_new_block = block[0].starts_block and self.roles[-1] is Role.INGREDIENT
+        has_phrases = all(len(line.text.split()) >= MIN_PHRASE_WORD_COUNT for line in block[:2])
+        return is_after_list and is_new_block and len(block) > 1 and has_phrases
 
     def is_inside_ingredient_list(self, index: int) -> bool:
         """Return whether a line that reads like a sentence is an item of the list around it."""

@@ -59,8 +59,9 @@ def structure_transcript(transcript: str) -> Draft:
         if rules.is_aside(utterance, mentions):
             asides.append(utterance)
             continue
-        is_correction = rules.starts_with_correction(utterance)
-        all_mentions += [replace(mention, is_correction=is_correction) for mention in mentions]
+        if rules.starts_with_correction(utterance):
+            mentions = [replace(mention, replaces_amount=True) for mention in mentions]
+        all_mentions += mentions
         is_list_item = not draft.steps or rules.introduces_list(utterance)
         if rules.has_action(utterance) or not is_list_item:
             draft.steps.append(utterance)
