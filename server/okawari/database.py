@@ -4,7 +4,9 @@ from datetime import datetime
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
-from sqlalchemy import URL, DateTime, MetaData, Text, Uuid, make_url
+from psycopg.abc import Buffer
+from psycopg.adapt import Loader
+from sqlalchemy import URL, AdaptedConnection, DateTime, MetaData, Text, Uuid, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -43,13 +45,24 @@ class Base(DeclarativeBase):
     }
 
 
+class RawJsonLoader(Loader):
+    """Returns a `json` value unparsed, so that a route can send it as it is. `jsonb` is parsed."""
+
+    def load(self, data: Buffer) -> bytes:
+        return bytes(data)
+
+
+def register_loaders(connection: AdaptedConnection, _pool_entry: object) -> None:
+    connection.driver_connection.adapters.register_loader("json", RawJsonLoader)
+
+
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver for a plain `postgresql://` or `postgres://` URL."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
 def create_database_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -61,6 +74,8 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
             "options": " ".join(f"-c {name}={value}" for name, value in SERVER_OPTIONS.items()),
         },
     )
+    event.listen(engine.sync_engine, "connect", register_loaders)
+    return engine
 
 
 def run_in_transaction(

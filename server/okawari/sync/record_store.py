@@ -1,7 +1,7 @@
 """Reads and writes records as JSON, with one statement per collection whatever the batch size."""
 
 import json
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -11,6 +11,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Executable,
+    SQLColumnExpression,
     Text,
     Uuid,
     and_,
@@ -35,16 +36,33 @@ OWNER_COLUMNS = {"owner_id", "group_id"}
 IMMUTABLE_COLUMNS = {"id", "created_at", "added_by", *OWNER_COLUMNS}
 
 
-def build_record_json(collection: Collection) -> ColumnElement[Record]:
+def build_json_object(
+    values_by_key: Mapping[str, SQLColumnExpression[Any]],
+) -> ColumnElement[bytes]:
+    arguments = [
+        argument
+        for key, value in values_by_key.items()
+        for argument in (literal_column(f"'{key}'"), value)
+    ]
+    return func.json_build_object(*arguments)
+
+
+def format_column(table_column: ColumnElement[Any]) -> ColumnElement[Any]:
+    if isinstance(table_column.type, DateTime):
+        # Every connection's time zone is UTC.
+        return func.to_char(table_column, TIMESTAMP_FORMAT)
+    return table_column
+
+
+def build_record_json(collection: Collection) -> ColumnElement[bytes]:
     """The SQL expression for a record as devices receive it."""
-    arguments: list[ColumnElement[Any]] = []
-    for field, column_name in collection.column_names_by_field.items():
-        value: ColumnElement[Any] = collection.model.__table__.c[column_name]
-        if isinstance(value.type, DateTime):
-            # Every connection's time zone is UTC.
-            value = func.to_char(value, TIMESTAMP_FORMAT)
-        arguments += [literal_column(f"'{field}'"), value]
-    return func.json_build_object(*arguments, type_=JSON)
+    columns = collection.model.__table__.c
+    return build_json_object(
+        {
+            field: format_column(columns[name])
+            for field, name in collection.column_names_by_field.items()
+        }
+    )
 
 
 @cache
@@ -93,7 +111,7 @@ async def load_records(
 ) -> list[tuple[UUID, bool, Record]]:
     """Return the id, `is_purged` and record of each row that exists, whoever owns it."""
     rows = await session.execute(build_select(collection), {"record_ids": list(record_ids)})
-    return [(record_id, is_purged, record) for record_id, is_purged, record in rows]
+    return [(record_id, is_purged, json.loads(record)) for record_id, is_purged, record in rows]
 
 
 async def save_records(
@@ -102,7 +120,7 @@ async def save_records(
     """Upsert validated records and return them as stored."""
     ordered_records = sorted(records, key=lambda record: record["id"])
     rows = await session.execute(build_upsert(collection), {"records": json.dumps(ordered_records)})
-    stored_records: dict[UUID, Record] = {row[0]: row[1] for row in rows}
+    stored_records: dict[UUID, Record] = {row[0]: json.loads(row[1]) for row in rows}
     if len(stored_records) < len(records):
         # Unrelated users share no lock. The retry finds the row and rejects that one change.
         raise ServiceUnavailableError("Another user created one of these record ids concurrently")
