@@ -1,7 +1,8 @@
+import { StackActions } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import type { NewRecordFields } from "@/domain/records/defaults"
-import type { MealRecord } from "@/domain/records/types"
+import type { MealRecord, PlanEntry } from "@/domain/records/types"
 import { navigationRef } from "@/navigation/navigationRef"
 import { showToast } from "@/stores/toast"
 
@@ -9,11 +10,17 @@ import { useDefaultGroupId } from "./groups/useDefaultGroupId"
 import { useGroups } from "./queries/useGroups"
 import { useServices } from "./useServices"
 
-/** Returns a function that logs a meal without a form, and offers Undo and "Add photo". */
-export function useLogMeal(): (fields: NewRecordFields<"meal_records">) => MealRecord {
+/**
+ * Returns a function that logs a meal without a form, and offers Undo and "Add photo".
+ * The meal is shared with the default group, unless it comes from an `entry` of another plan.
+ */
+export function useLogMeal(
+  entry?: PlanEntry,
+): (fields: NewRecordFields<"meal_records">) => MealRecord {
   const { t } = useTranslation()
   const { records, device } = useServices()
-  const groupId = useDefaultGroupId()
+  const defaultGroupId = useDefaultGroupId()
+  const groupId = entry && entry.groupId !== defaultGroupId ? null : defaultGroupId
   const group = useGroups().find(({ id }) => id === groupId)
 
   return function logMeal(fields) {
@@ -27,8 +34,11 @@ export function useLogMeal(): (fields: NewRecordFields<"meal_records">) => MealR
         { label: t("common.undo"), onPress: () => records.remove("meal_records", [meal.id]) },
         {
           label: t("recipes.cooked.addPhoto"),
-          // The toast can outlive the screen that logged the meal.
-          onPress: () => navigationRef.navigate("MealEditor", { mealId: meal.id, addsPhoto: true }),
+          // The toast can outlive the screen that logged the meal, and lie over another meal's form.
+          onPress: () =>
+            navigationRef.dispatch(
+              StackActions.push("MealEditor", { mealId: meal.id, addsPhoto: true }),
+            ),
         },
       ],
     })

@@ -37,7 +37,7 @@ export function MealCard({ meal, dateText, cookNumber }: MealCardProps): ReactEl
   const navigation = useRootNavigation()
   const layout = getMealCardLayout(meal)
   const title = getMealTitle(meal, t("meals.untitled"))
-  const placeName = meal.title === "" ? null : meal.restaurantName
+  const placeName = meal.restaurantName === title ? null : meal.restaurantName
   const revisitText = meal.wantRevisit && t("meals.wantRevisit")
   const cookText =
     cookNumber !== undefined &&

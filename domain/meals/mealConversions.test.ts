@@ -1,6 +1,11 @@
 import { buildRecord } from "@/tests/buildRecord"
 
-import { toPlanEntryFields, toRecipeFields } from "./mealConversions"
+import {
+  findRecipeMadeFrom,
+  toPlanEntryFields,
+  toRecipeFields,
+  toRepeatedMealFields,
+} from "./mealConversions"
 
 const date = "2027-12-25"
 const homeMeal = buildRecord("meal_records", { date, title: "Turkey", recipeId: "turkey" })
@@ -40,4 +45,17 @@ test("planning an out meal again names the restaurant", () => {
     type: "eatOut",
     text: "Little Hanoi",
   })
+})
+
+test("a repeated meal keeps the audience of the original", () => {
+  expect(toRepeatedMealFields({ title: "Pho", groupIds: [] }).groupIds).toEqual([])
+})
+
+test("the recipe made from a meal has its title and the origin meal", () => {
+  const recipes = [
+    { title: "Pho", origin: "manual" },
+    { title: "pho ", origin: "meal" },
+  ]
+
+  expect(findRecipeMadeFrom({ title: "Pho" }, recipes)).toBe(recipes[1])
 })

@@ -33,7 +33,7 @@ export function usePlanEntry(entry: PlanEntry): PlanEntryModel {
   const navigation = useRootNavigation()
   const openMenu = useMenu()
   const removeWithUndo = useRemoveWithUndo()
-  const logMeal = useLogMeal()
+  const logMeal = useLogMeal(entry)
   const today = useToday()
   const meals = useRecords("meal_records")
   const loggedMeal = useMemo(() => findLoggedMeal(entry, meals, today), [entry, meals, today])

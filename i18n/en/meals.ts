@@ -29,6 +29,7 @@ export const meals = {
     recipeRemoved: "The recipe for this meal is no longer available.",
     place: "Place",
     event: "Event",
+    openMadeRecipe: "See the recipe",
     makeRecipe: "Make it a recipe",
     logAgain: "Had it again",
     planAgain: "Plan again",

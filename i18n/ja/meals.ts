@@ -30,6 +30,7 @@ export const meals: Translation<"meals"> = {
     recipeRemoved: "この記録のレシピは表示できなくなりました。",
     place: "お店",
     event: "イベント",
+    openMadeRecipe: "レシピを見る",
     makeRecipe: "レシピにする",
     logAgain: "また食べた",
     planAgain: "献立に入れる",

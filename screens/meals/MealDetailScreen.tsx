@@ -7,11 +7,12 @@ import { IconButton } from "@/components/IconButton"
 import { AudienceCaption } from "@/components/meals/AudienceCaption"
 import { DetailHeading } from "@/components/meals/DetailHeading"
 import { IconCaption } from "@/components/meals/IconCaption"
+import { MakeRecipeButton } from "@/components/meals/MakeRecipeButton"
 import { MealLinks } from "@/components/meals/MealLinks"
 import { MissingRecordScreen } from "@/components/meals/MissingRecordScreen"
 import { PhotoScreen } from "@/components/PhotoScreen"
 import { SyncErrorNotice } from "@/components/sync/SyncErrorNotice"
-import { toRecipeFields, toRepeatedMealFields } from "@/domain/meals/mealConversions"
+import { toRepeatedMealFields } from "@/domain/meals/mealConversions"
 import { getMealTitle } from "@/domain/meals/mealTitle"
 import { usePlanAgain } from "@/hooks/meals/usePlanAgain"
 import { useDateFormat } from "@/hooks/useDateFormat"
@@ -74,14 +75,7 @@ export function MealDetailScreen({
           navigation.navigate("MealEditor", { initialFields: toRepeatedMealFields(meal) })
         }
       />
-      {meal.recipeId === null && (
-        <Button
-          label={t("meals.detail.makeRecipe")}
-          onPress={() =>
-            navigation.navigate("RecipeEditor", { initialFields: toRecipeFields(meal) })
-          }
-        />
-      )}
+      {meal.recipeId === null && <MakeRecipeButton meal={meal} />}
     </ButtonRow>
   )
 

@@ -51,6 +51,11 @@ export function MealEditorScreen({ route }: StackScreenProps<"MealEditor">): Rea
         )}
       />
       <MealTitleField control={control} />
+      <Controller
+        control={control}
+        name="groupIds"
+        render={({ field }) => <AudienceField groupIds={field.value} onChange={field.onChange} />}
+      />
       {kind.value === "out" && <RestaurantFields control={control} />}
       <Controller
         control={control}
@@ -72,11 +77,6 @@ export function MealEditorScreen({ route }: StackScreenProps<"MealEditor">): Rea
         placeholder={t("meals.editor.notePlaceholder")}
         multiline
         minLineCount={2}
-      />
-      <Controller
-        control={control}
-        name="groupIds"
-        render={({ field }) => <AudienceField groupIds={field.value} onChange={field.onChange} />}
       />
     </Screen>
   )
