@@ -28,7 +28,7 @@ export function PlanEntryRow({ entry }: { entry: PlanEntry }): ReactElement {
         onPress={model.open}
         action={
           <View style={styles.actions}>
-            {model.isDue && <LogButton model={model} />}
+            {model.isDue && entry.type !== "special" && <LogButton model={model} />}
             <IconButton
               icon="ellipsis-horizontal"
               color="secondaryText"

@@ -17,7 +17,8 @@ interface ShoppingRowViewProps {
 export function ShoppingRowView({ row, onChange, onEdit }: ShoppingRowViewProps): ReactElement {
   const { t } = useTranslation()
   const authorCaption = useAuthorCaption(row.items)
-  const recipeTitles = row.recipes.length > 1 && row.recipes.map(({ title }) => title).join(", ")
+  const recipeTitles =
+    row.recipes.length > 1 && row.recipes.map(({ title }) => title).join(t("common.listSeparator"))
   return (
     <>
       <CheckRow

@@ -20,12 +20,30 @@ test("the recipe cooked longest ago comes first", () => {
 
 test("today's entries list recipes first", () => {
   const entries = [
-    { id: "note", type: "text", date: "2027-03-02" },
-    { id: "tomorrow", type: "recipe", date: "2027-03-03" },
-    { id: "dinner", type: "recipe", date: "2027-03-02" },
+    { id: "note", type: "text", date: "2027-03-02", text: "" },
+    { id: "tomorrow", type: "recipe", date: "2027-03-03", text: "" },
+    { id: "dinner", type: "recipe", date: "2027-03-02", text: "" },
   ]
 
-  expect(listTodayEntries(entries, "2027-03-02").map(({ id }) => id)).toEqual(["dinner", "note"])
+  expect(listTodayEntries(entries, [], "2027-03-02").map(({ id }) => id)).toEqual([
+    "dinner",
+    "note",
+  ])
+})
+
+test("an entry that was eaten comes last", () => {
+  const date = "2027-03-02"
+  const entries = ["lunch", "dinner"].map((id) => ({
+    id,
+    date,
+    type: "recipe",
+    recipeId: id,
+    text: id,
+  }))
+
+  const todayEntries = listTodayEntries(entries, [{ date, recipeId: "lunch" }], date)
+
+  expect(todayEntries.map(({ id }) => id)).toEqual(["dinner", "lunch"])
 })
 
 test.each([

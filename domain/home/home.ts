@@ -1,7 +1,7 @@
 import { addCalendarDays, type CalendarDate } from "@/domain/dates/calendarDate"
-import { sortByCreation } from "@/domain/plan/entries"
+import { isEaten, sortByCreation } from "@/domain/plan/entries"
 import type { CookStats } from "@/domain/recipes/cookStats"
-import type { PlanEntry, Recipe } from "@/domain/records/types"
+import type { MealRecord, PlanEntry, Recipe } from "@/domain/records/types"
 
 const STALE_DAY_COUNT = 60
 
@@ -27,10 +27,17 @@ export function findStaleRecipes(
   )
 }
 
-/** Returns today's entries from every plan that the user can see, recipes first. */
-export function listTodayEntries(entries: readonly PlanEntry[], today: CalendarDate): PlanEntry[] {
+/** Returns today's entries from every plan that the user can see: uneaten first, then recipes. */
+export function listTodayEntries(
+  entries: readonly PlanEntry[],
+  meals: readonly MealRecord[],
+  today: CalendarDate,
+): PlanEntry[] {
+  const todayMeals = meals.filter((meal) => meal.date === today)
+  const getRank = (entry: PlanEntry): number =>
+    (isEaten(entry, todayMeals, today) ? 2 : 0) + (entry.type === "recipe" ? 0 : 1)
   return sortByCreation(entries.filter((entry) => entry.date === today)).sort(
-    (a, b) => Number(b.type === "recipe") - Number(a.type === "recipe"),
+    (a, b) => getRank(a) - getRank(b),
   )
 }
 

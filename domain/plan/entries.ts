@@ -53,6 +53,15 @@ export function findLoggedMeal(
   })
 }
 
+/** Whether the day of `entry` has come and one of `meals` shows that it was eaten. */
+export function isEaten(
+  entry: PlanEntry,
+  meals: readonly MealRecord[],
+  today: CalendarDate,
+): boolean {
+  return entry.date <= today && findLoggedMeal(entry, meals, today) !== undefined
+}
+
 export function copyEntryFields(entry: PlanEntry, groupId: string): RecordFields<"plan_entries"> {
   const { date, type, recipeId, text, servings } = entry
   return { date, type, recipeId, text, servings, groupId }

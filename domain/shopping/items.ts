@@ -48,20 +48,23 @@ export function createRecipeItems(recipe: Recipe, servings: number): (NewItem & 
   }))
 }
 
-/** Lists what "Shop this week" adds. It skips each entry that `knownItems` came from. */
+/** Lists what "Shop this week" adds. It skips each planned recipe that `knownItems` came from. */
 export function planWeekShopping(input: {
   entries: readonly PlanEntry[]
   dates: readonly CalendarDate[]
   recipesById: ReadonlyMap<string, Recipe>
   knownItems: readonly ShoppingItem[]
 }): WeekShopping {
-  const addedEntryIds = new Set(input.knownItems.map((item) => item.planEntryId))
+  const addedKeys = new Set(input.knownItems.map((item) => `${item.planEntryId}/${item.recipeId}`))
+  // An edited row that several recipes fed has no recipe, and still stands for its entry.
+  const isAdded = ({ id, recipeId }: PlanEntry): boolean =>
+    addedKeys.has(`${id}/${recipeId}`) || addedKeys.has(`${id}/null`)
   const entries = input.entries.filter(
     (entry) => entry.type === "recipe" && input.dates.includes(entry.date),
   )
   const items: NewItem[] = []
   const unreadableTitles = new Set<string>()
-  for (const entry of entries.filter(({ id }) => !addedEntryIds.has(id))) {
+  for (const entry of entries.filter((entry) => !isAdded(entry))) {
     const recipe = input.recipesById.get(entry.recipeId ?? "")
     if (!recipe) {
       unreadableTitles.add(entry.text)
@@ -74,8 +77,26 @@ export function planWeekShopping(input: {
   return {
     items,
     unreadableTitles: [...unreadableTitles],
-    hasAlreadyAddedEntries: entries.some(({ id }) => addedEntryIds.has(id)),
+    hasAlreadyAddedEntries: entries.some(isAdded),
   }
+}
+
+/** Returns the new amounts of what is left to buy for `entry`, when its servings change. */
+export function rescaleEntryItems(
+  entry: PlanEntry,
+  servings: number | null,
+  items: readonly ShoppingItem[],
+): { id: string; changedFields: ItemContent }[] {
+  const { id, recipeId, servings: previousServings } = entry
+  if (previousServings === null || servings === null) return []
+  return items
+    .filter((item) => item.planEntryId === id && item.recipeId === recipeId && !item.checked)
+    .map((item) => ({
+      id: item.id,
+      changedFields: toItemContent(
+        scaleIngredient({ ...item, section: "" }, previousServings, servings),
+      ),
+    }))
 }
 
 /** Returns the fields of the one record that replaces `row`'s records after an edit. */

@@ -1,6 +1,6 @@
 import { useEffect } from "react"
 
-import { useIsOwnRecord } from "@/hooks/useAccount"
+import { useAccount, useIsOwnRecord } from "@/hooks/useAccount"
 import { useRecords } from "@/hooks/useRecords"
 import { useRootNavigation } from "@/hooks/useRootNavigation"
 import { usePlanPreferences } from "@/stores/plan"
@@ -25,6 +25,7 @@ export function hideChecklist(): void {
 export function useChecklist(): Checklist {
   const navigation = useRootNavigation()
   const isOwnRecord = useIsOwnRecord()
+  const accountId = useAccount()?.id
   const isHidden = usePlanPreferences((state) => state.isChecklistHidden)
   const tasks: ChecklistTask[] = [
     {
@@ -39,7 +40,9 @@ export function useChecklist(): Checklist {
     },
     {
       key: "plan",
-      isDone: useRecords("plan_entries").length > 0,
+      isDone: useRecords("plan_entries").some(
+        ({ addedBy }) => addedBy === null || addedBy === accountId,
+      ),
       open: () => navigation.navigate("PlanEntryEditor"),
     },
   ]

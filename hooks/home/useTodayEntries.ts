@@ -7,6 +7,7 @@ import { useToday } from "@/hooks/useToday"
 
 export function useTodayEntries(): PlanEntry[] {
   const entries = useRecords("plan_entries")
+  const meals = useRecords("meal_records")
   const today = useToday()
-  return useMemo(() => listTodayEntries(entries, today), [entries, today])
+  return useMemo(() => listTodayEntries(entries, meals, today), [entries, meals, today])
 }

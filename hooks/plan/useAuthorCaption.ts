@@ -12,5 +12,7 @@ export function useAuthorCaption(records: readonly GroupOwnable[]): string | und
   const names = group?.members
     .filter(({ id }) => id !== accountId && records.some((record) => record.addedBy === id))
     .map((member) => member.displayName)
-  return names?.length ? t("plan.addedBy", { name: names.join(", ") }) : undefined
+  return names?.length
+    ? t("plan.addedBy", { name: names.join(t("common.listSeparator")) })
+    : undefined
 }

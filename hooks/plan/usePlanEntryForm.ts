@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 
 import { DEFAULT_SERVINGS } from "@/domain/records/defaults"
 import type { Recipe } from "@/domain/records/types"
+import { rescaleEntryItems } from "@/domain/shopping/items"
 import { useGroups } from "@/hooks/queries/useGroups"
 import { useVisibleRecipe } from "@/hooks/queries/useVisibleRecipe"
 import { useDateFormat } from "@/hooks/useDateFormat"
@@ -63,6 +64,10 @@ export function usePlanEntryForm({
     if (validValues.sharesRecipe && recipe && shareTarget) share(recipe, shareTarget.id)
     if (entry?.groupId === fields.groupId) {
       records.update("plan_entries", entry.id, fields, toEntryFields(initialValues))
+      if (fields.recipeId === entry.recipeId) {
+        const items = records.list("shopping_items")
+        records.updateMany("shopping_items", rescaleEntryItems(entry, fields.servings, items))
+      }
     } else {
       // A record's owner never changes, so moving it to another plan is a create and a delete.
       records.create("plan_entries", fields)

@@ -8,5 +8,5 @@ export function useGroupNames(groupIds: string[]): string {
   return useGroups()
     .filter(({ id }) => groupIds.includes(id))
     .map(({ name }) => name)
-    .join(t("recipes.listSeparator"))
+    .join(t("common.listSeparator"))
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import type { CalendarDate } from "@/domain/dates/calendarDate"
 import { listWeekDates } from "@/domain/plan/calendar"
-import { sortByCreation } from "@/domain/plan/entries"
+import { isEaten, sortByCreation } from "@/domain/plan/entries"
 import { planWeekShopping } from "@/domain/shopping/items"
 import { useRecipesById } from "@/hooks/plan/useRecipesById"
 import { useScopedRecords } from "@/hooks/plan/useScopedRecords"
@@ -22,16 +22,20 @@ export function useShopWeek(groupId: string | null): (date?: CalendarDate) => vo
   const entries = useScopedRecords("plan_entries", groupId)
 
   return function shopWeek(date = today) {
+    const dates = listWeekDates(date, today)
+    const meals = records.list("meal_records").filter((meal) => dates.includes(meal.date))
     const boughtItems = records.listDeleted("shopping_items").filter((item) => item.checked)
     const { items, unreadableTitles, hasAlreadyAddedEntries } = planWeekShopping({
-      entries: sortByCreation(entries),
-      dates: listWeekDates(date, today),
+      entries: sortByCreation(entries).filter((entry) => !isEaten(entry, meals, today)),
+      dates,
       recipesById,
       knownItems: [...records.list("shopping_items"), ...boughtItems],
     })
     const warning =
       unreadableTitles.length > 0
-        ? t("shopping.week.unreadable", { titles: unreadableTitles.join(", ") })
+        ? t("shopping.week.unreadable", {
+            titles: unreadableTitles.join(t("common.listSeparator")),
+          })
         : undefined
     if (items.length > 0) return addItems(items, groupId, warning)
     showToast({

@@ -8,6 +8,7 @@ export const common = {
   delete: "Delete",
   done: "Done",
   edit: "Edit",
+  listSeparator: ", ",
   loading: "Loading",
   more: "More options",
   openSettings: "Open settings",

@@ -94,6 +94,8 @@ export const groups = {
     meals: "New meals appear in the group",
     plan: "One plan for the whole group",
     shopping: "One shopping list for everyone",
+    reminder: "On this phone, new meals, plans and shopping items are not shared yet.",
+    choose: "Choose what to share",
     accept: "Share by default",
     decline: "Choose each time",
     settingHint: "New meals, plan entries and shopping items start here.",

@@ -4,7 +4,6 @@ export const recipes = {
   add: "Add a recipe",
   untitled: "Untitled recipe",
   draft: "Draft",
-  listSeparator: ", ",
   empty: { title: "No recipes yet", message: "A name is enough to start." },
   labels: { none: "Not cooked yet", tried: "Tried", repertoire: "Repertoire", staple: "Staple" },
   times_one: "Once",
@@ -173,7 +172,7 @@ export const recipes = {
     tagPlaceholder: "Weeknight, dessert…",
     addSuggestedTag: "Add tag: {{tag}}",
     removeTag: "Remove tag: {{tag}}",
-    audience: "Who can see it",
+    audience: "Who can see this",
     guestAudience: "Only you. Sign in to share recipes with a group or the community.",
     visibility: {
       private: { title: "Only me", subtitle: "Stays in your own journal" },

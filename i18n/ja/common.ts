@@ -10,6 +10,7 @@ export const common: Translation<"common"> = {
   delete: "削除",
   done: "完了",
   edit: "編集",
+  listSeparator: "、",
   loading: "読み込み中",
   more: "その他の操作",
   openSettings: "設定を開く",

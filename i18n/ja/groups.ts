@@ -96,6 +96,8 @@ export const groups: Translation<"groups"> = {
     meals: "新しいごはんの記録がグループに届く",
     plan: "献立はグループでひとつ",
     shopping: "買い物リストはみんなでひとつ",
+    reminder: "この端末では、新しいごはんの記録・献立・買い物はまだ共有されません。",
+    choose: "共有を設定する",
     accept: "いつも共有する",
     decline: "その都度えらぶ",
     settingHint: "新しいごはんの記録・献立・買い物は、最初にこの共有先が選ばれます。",

@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ListRow"
 import { Screen } from "@/components/Screen"
 import { StackHeader } from "@/components/StackHeader"
 import type { StackScreenProps } from "@/navigation/routes"
-import { setDefaultGroupId } from "@/stores/defaultGroup"
+import { keepDefaultGroup, setDefaultGroupId } from "@/stores/defaultGroup"
 
 const EFFECTS = [
   { key: "meals", icon: "restaurant-outline", tone: "rose" },
@@ -24,7 +24,11 @@ export function GroupSharingScreen({
 }: StackScreenProps<"GroupSharing">): ReactElement {
   const { t } = useTranslation()
   const { groupId } = route.params
-  const openGroup = (): void => navigation.replace("Group", { groupId })
+
+  function openGroup(): void {
+    keepDefaultGroup()
+    navigation.replace("Group", { groupId })
+  }
 
   function shareByDefault(): void {
     setDefaultGroupId(groupId)

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button"
 import { ButtonRow } from "@/components/ButtonRow"
 import { UpcomingEventCard } from "@/components/events/UpcomingEventCard"
 import { GroupActivitySection } from "@/components/groups/GroupActivitySection"
+import { SharingReminder } from "@/components/groups/SharingReminder"
 import { Checklist } from "@/components/home/Checklist"
 import { HomeHeader } from "@/components/home/HomeHeader"
 import { StaleRecipeStrip } from "@/components/home/StaleRecipeStrip"
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigation.navigate("Suggestions")}
         />
       </ButtonRow>
+      <SharingReminder />
       {checklist.isVisible && <Checklist tasks={checklist.tasks} />}
       <UpcomingEventCard />
       <StaleRecipeStrip />

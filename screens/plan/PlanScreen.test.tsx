@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
+import { setDefaultGroupId } from "@/stores/defaultGroup"
 import { buildGroup } from "@/tests/buildGroup"
 import { fillField, pressButton, pressControl } from "@/tests/controls"
 import { signIn } from "@/tests/createTestServices"
@@ -43,7 +44,7 @@ async function renderGroupPlan() {
   const group = buildGroup()
   app.server.setHandler("GET /groups", () => [group])
   await act(() => signIn(app.services))
-  await screen.findByRole("button", { name: "Showing: Just me" })
+  await screen.findByRole("button", { name: "Showing: Only me" })
   return { ...app, group }
 }
 
@@ -231,7 +232,48 @@ describe("shopping list", () => {
   })
 })
 
+describe("shopping for the week", () => {
+  test("changing an entry's servings changes what is left to buy", async () => {
+    const { records, entry } = await renderPlan()
+    await pressButton("Shop this week")
+    await navigate("PlanEntryEditor", { entryId: entry.id })
+
+    await pressButton("Fewer servings")
+    await pressButton("Save")
+
+    expect(records.list("shopping_items").map(({ quantity }) => quantity)).toEqual([1.5, 230])
+  })
+
+  test("an entry that was eaten is not bought", async () => {
+    const { records, recipe } = await renderPlan()
+    await act(() => records.create("meal_records", { date: TODAY, recipeId: recipe.id }))
+
+    await pressButton("Shop this week")
+
+    expect(records.list("shopping_items")).toEqual([])
+  })
+})
+
 describe("groups", () => {
+  test("eating an entry of the user's own plan shares nothing with the default group", async () => {
+    const { records, group } = await renderGroupPlan()
+    await act(() => setDefaultGroupId(group.id))
+    await openTab("Home")
+
+    await pressButton("Log Stew as eaten")
+
+    expect(records.list("meal_records")).toMatchObject([{ groupIds: [] }])
+  })
+
+  test("a phone that has no default group yet offers to choose one", async () => {
+    await renderGroupPlan()
+    await openTab("Home")
+
+    await pressButton("Choose what to share")
+
+    expect(await screen.findByText("Share with Family by default?")).toBeOnTheScreen()
+  })
+
   test.each([
     [false, "private"],
     [true, "group"],
@@ -251,7 +293,7 @@ describe("groups", () => {
       records.create("plan_entries", { date: "2027-03-09", type: "text", text: "Soup" }),
     )
 
-    await pressButton("Showing: Just me")
+    await pressButton("Showing: Only me")
     await pressButton("Move mine to Family")
     await pressButton("Move them")
     await screen.findByText("Moved to Family")
