@@ -10,6 +10,7 @@ import { Touchable } from "@/components/Touchable"
 import { getCookStats } from "@/domain/recipes/cookStats"
 import type { Recipe } from "@/domain/records/types"
 import { useCookStats } from "@/hooks/recipes/useCookStats"
+import { useRecipeAuthor } from "@/hooks/recipes/useRecipeAuthor"
 import { useDateFormat } from "@/hooks/useDateFormat"
 import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { spacing } from "@/theme/metrics"
@@ -28,6 +29,7 @@ interface RecipeRowProps {
 export function RecipeRow({ recipe, caption, trailing, onPress }: RecipeRowProps): ReactElement {
   const { t } = useTranslation()
   const { formatDaysAgo } = useDateFormat()
+  const author = useRecipeAuthor(recipe)
   const isNarrow = useIsNarrow()
   const { cookCount, lastCookedAt, label } = getCookStats(useCookStats(), recipe.id)
 
@@ -36,7 +38,9 @@ export function RecipeRow({ recipe, caption, trailing, onPress }: RecipeRowProps
     : [t("recipes.labels.none")]
   const subtitle =
     caption ??
-    [...(recipe.sourceRecipeId ? [t("recipes.list.arranged")] : []), ...history].join(" · ")
+    [author, recipe.sourceRecipeId && t("recipes.list.arranged"), ...history]
+      .filter(Boolean)
+      .join(" · ")
   const status = recipe.isDraft
     ? t("recipes.draft")
     : label !== "none" && t(`recipes.labels.${label}`)

@@ -64,5 +64,6 @@ export function useStoredRecipeRefresh(): void {
       return joinedIds.split(",").flatMap((id) => storedById.get(id) ?? findViewed(id) ?? [])
     })
     void queryClient.invalidateQueries({ queryKey: STORED_RECIPES_KEY })
-  }, [services, accountId, joinedIds])
+    // A new favourite may be a planned recipe that was unreadable, which changes no id.
+  }, [services, accountId, joinedIds, favorites])
 }

@@ -20,7 +20,7 @@ export const archives: Translation<"archives"> = {
   itemCount: "{{itemCount, number}}",
   collections: {
     recipes: "レシピ",
-    meal_records: "食事の記録",
+    meal_records: "ごはんの記録",
     events: "イベント",
     plan_entries: "献立",
     shopping_items: "買うもの",
@@ -99,7 +99,7 @@ export const archives: Translation<"archives"> = {
     guestMessage: "記録はこの端末にしかありません。ときどき別の場所に保存しておきましょう。",
     memberMessage: "これまでの記録を1つのファイルにまとめて、手元に残せます。",
     contents: "保存される内容",
-    empty: "まだ保存するものがありません。レシピや食事を記録してみましょう。",
+    empty: "まだ保存するものがありません。レシピやごはんを記録してみましょう。",
     export: "バックアップを書き出す",
     restore: "バックアップから復元",
     failed: "バックアップを作成できませんでした",

@@ -34,7 +34,7 @@ export const community: Translation<"community"> = {
     unavailable: "ほかのレシピのアレンジ",
   },
   arrangements: {
-    title: "みんなのアレンジ（{{count, number}}）",
+    title: "アレンジ例（{{count, number}}）",
     titleWithoutCount: "アレンジ",
     intro: "「{{title}}」から生まれたレシピ",
     emptyTitle: "まだアレンジはありません",
@@ -80,7 +80,7 @@ export const community: Translation<"community"> = {
   report: {
     titles: {
       recipe: "レシピを報告",
-      meal: "食事の記録を報告",
+      meal: "ごはんの記録を報告",
       message: "メッセージを報告",
       user: "ユーザーを報告",
     },
@@ -104,7 +104,7 @@ export const community: Translation<"community"> = {
     confirmTitle: "{{name}}さんをブロックしますか？",
     confirmUnnamedTitle: "この人をブロックしますか？",
     confirmMessage:
-      "相手のレシピ、食事の記録、リクエスト、メッセージが表示されなくなります。相手には通知されません。設定からいつでも解除できます。",
+      "相手のレシピ、ごはんの記録、リクエスト、メッセージが表示されなくなります。相手には通知されません。設定からいつでも解除できます。",
     confirm: "ブロック",
     blocked: "ブロックしました",
     title: "ブロック中の人",
@@ -112,7 +112,7 @@ export const community: Translation<"community"> = {
     unblockName: "{{name}}さんのブロックを解除",
     unblocked: "{{name}}さんのブロックを解除しました",
     emptyTitle: "ブロック中の人はいません",
-    emptyMessage: "レシピや食事の記録、メッセージのメニューからブロックできます。",
+    emptyMessage: "レシピやごはんの記録、メッセージのメニューからブロックできます。",
   },
   settings: {
     title: "安全とサポート",
