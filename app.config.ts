@@ -51,7 +51,8 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
-    ["expo-secure-store", { faceIDPermission: false }],
+    // The plugin's backup rules include only shared preferences, which would leave out the journal.
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-camera",
       {

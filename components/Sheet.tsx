@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import Animated, { FadeInDown } from "react-native-reanimated"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { initialWindowMetrics, useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { createStyles } from "@/theme/createStyles"
 import { MOTION_DURATION_MS, PAGE_MARGIN, radius, spacing } from "@/theme/metrics"
@@ -34,6 +35,8 @@ export function Sheet({
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  // The sync banner sets `insets.top` to 0, but a modal covers the banner too.
+  const topInset = initialWindowMetrics?.insets.top ?? insets.top
 
   return (
     <Modal
@@ -43,41 +46,44 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.backdrop, { paddingTop: insets.top + spacing.md }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Animated.View
-          entering={FadeInDown.duration(MOTION_DURATION_MS)}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            layout === "fixed" && styles.fill,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
+      {/* On Android, gestures in a modal need a root view above its scroll view. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.backdrop, { paddingTop: topInset + spacing.md }]}
         >
-          <View style={styles.titleRow}>
-            <Text variant="section" role="heading" style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-          </View>
-          {layout === "scroll" ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scrollView}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Animated.View
+            entering={FadeInDown.duration(MOTION_DURATION_MS)}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              layout === "fixed" && styles.fill,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
+            <View style={styles.titleRow}>
+              <Text variant="section" role="heading" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+            </View>
+            {layout === "scroll" ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.fill]}>{children}</View>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   )
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Modal, StyleSheet, View } from "react-native"
+import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { IconButton } from "@/components/IconButton"
 import { Screen } from "@/components/Screen"
@@ -69,27 +70,29 @@ export function CameraModal({ onFinish, onError }: CameraModalProps): ReactEleme
       aria-label={t("photos.camera.title")}
       onRequestClose={closeCamera}
     >
-      <ThemeProvider scheme="dark">
-        <Screen
-          layout="fixed"
-          header={
-            <StackHeader title={t("photos.camera.title")} exit="close" onExit={closeCamera} />
-          }
-          footer={controls}
-        >
-          <View style={styles.frame}>
-            <View style={styles.viewfinder}>
-              <camera.Viewfinder
-                ref={viewfinderRef}
-                facing={facing}
-                isFlashOn={isFlashOn}
-                onReady={() => setIsReady(true)}
-                onError={onError}
-              />
+      <SafeAreaProvider>
+        <ThemeProvider scheme="dark">
+          <Screen
+            layout="fixed"
+            header={
+              <StackHeader title={t("photos.camera.title")} exit="close" onExit={closeCamera} />
+            }
+            footer={controls}
+          >
+            <View style={styles.frame}>
+              <View style={styles.viewfinder}>
+                <camera.Viewfinder
+                  ref={viewfinderRef}
+                  facing={facing}
+                  isFlashOn={isFlashOn}
+                  onReady={() => setIsReady(true)}
+                  onError={onError}
+                />
+              </View>
             </View>
-          </View>
-        </Screen>
-      </ThemeProvider>
+          </Screen>
+        </ThemeProvider>
+      </SafeAreaProvider>
     </Modal>
   )
 }

@@ -58,6 +58,11 @@ test("Android's record storage is not limited to 6 MB", () => {
   assert.match(readProjectFile("android/gradle.properties"), /^AsyncStorage_db_size_in_MB=512$/m)
 })
 
+test("Android includes the journal in the phone's backup", () => {
+  const manifest = readProjectFile("android/app/src/main/AndroidManifest.xml")
+  assert.doesNotMatch(manifest, /allowBackup="false"|fullBackupContent|dataExtractionRules/)
+})
+
 test("iOS asks only for the permissions that the app uses", () => {
   assert.deepEqual(
     readProjectFile("ios/Okawari/Info.plist").match(PERMISSION_KEY)?.sort(),

@@ -1,3 +1,5 @@
+import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
+
 import { findMentionedIngredients } from "./mentionedIngredients"
 
 test.each([
@@ -12,16 +14,22 @@ test.each([
   ["油を熱する", ["サラダ油"], ["サラダ油"]],
   ["油を熱する", ["醤油"], []],
 ])("%s mentions, of %j, only %j", (step, names, expectedNames) => {
-  const ingredients = names.map((name) => ({ name, section: "" }))
+  const ingredients = names.map((name) => ({ name, section: "", note: "" }))
 
   expect(findMentionedIngredients(step, ingredients).map(({ name }) => name)).toEqual(expectedNames)
 })
 
 test("a section's letter mentions the whole section", () => {
   const ingredients = [
-    { name: "みりん", section: "【A】" },
-    { name: "酢", section: "B" },
+    { name: "みりん", section: "【A】", note: "" },
+    { name: "酢", section: "B", note: "" },
   ]
 
   expect(findMentionedIngredients("Ａを加える", ingredients)).toEqual([ingredients[0]])
+})
+
+test.each(["★", "A "])("the mark %s before a line mentions that ingredient", (mark) => {
+  const ingredients = parseIngredientLines([`${mark}みりん 大さじ1`, "酢 小さじ1"])
+
+  expect(findMentionedIngredients(`${mark.trim()}を加える`, ingredients)).toEqual([ingredients[0]])
 })

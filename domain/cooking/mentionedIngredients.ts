@@ -39,7 +39,7 @@ export function findMentionedIngredients(
     return (
       fullyNamedKeys.has(key) ||
       listShortNames(key).some((name) => remainingText.includes(name)) ||
-      isSectionMentioned(step, ingredient.section)
+      [ingredient.section, ingredient.note].some((mark) => isMarkMentioned(step, mark))
     )
   })
 }
@@ -75,9 +75,11 @@ function listShortNames(key: string): string[] {
   return name.match(JAPANESE_HEAD_NOUN) ?? []
 }
 
-/** Japanese recipes group seasonings under a letter, and a step says "Aを加える". */
-function isSectionMentioned(step: string, section: string): boolean {
-  const letter = /^[^\p{L}]*([A-Z])[^\p{L}]*$/u.exec(section.normalize("NFKC"))?.[1]
+/** Japanese recipes group seasonings under a letter or a symbol, and a step says "Aを加える". */
+function isMarkMentioned(step: string, mark: string): boolean {
+  const symbol = /^[★☆●○◎◆◇■□]/.exec(mark)?.[0]
+  if (symbol) return step.includes(symbol)
+  const letter = /^[^\p{L}]*([A-Z])[^\p{L}]*$/u.exec(mark.normalize("NFKC"))?.[1]
   return (
     Boolean(letter) &&
     new RegExp(`\\b${letter}(?:[)\\]】>]|[をのとも])`).test(step.normalize("NFKC"))

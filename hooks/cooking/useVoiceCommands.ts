@@ -2,7 +2,9 @@ import { useIsFocused } from "@react-navigation/native"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { isTimerRinging } from "@/domain/cooking/timers"
 import type { VoiceCommand } from "@/domain/cooking/voiceCommands"
+import { useClockValue } from "@/hooks/useClockValue"
 import { useDevice } from "@/hooks/useDevice"
 import { useIsAppActive } from "@/hooks/useIsAppActive"
 import { useLanguage } from "@/i18n/useLanguage"
@@ -16,6 +18,7 @@ import { SpeechListener } from "@/services/speech/SpeechListener"
 import { useCookingStore } from "@/stores/cooking"
 
 const HEARD_TEXT_TIMEOUT_MS = 4000
+const ALARM_RELEASE_DELAY_MS = 500
 
 export type VoiceStatus =
   "listening" | "off" | "denied" | "unavailable" | "failed" | "networkFailed"
@@ -49,6 +52,10 @@ export function useVoiceCommands(
   const isFocused = useIsFocused()
   const isAppActive = useIsAppActive()
   const isMuted = useCookingStore((state) => state.isMuted)
+  const timers = useCookingStore((state) => state.timers)
+  const isRinging = useClockValue((now) =>
+    timers.some((timer) => isTimerRinging(timer, now - ALARM_RELEASE_DELAY_MS)),
+  )
   const [listener] = useState(() => new SpeechListener(speechRecognition))
   const [permission, setPermission] = useState<SpeechPermission>("undetermined")
   const [support, setSupport] = useState<SpeechSupport | null>(null)
@@ -84,7 +91,8 @@ export function useVoiceCommands(
       detector.stop()
       void listener.stop()
     }
-  }, [isListening, listener, support, t])
+    // iOS deactivates the audio session when an alarm stops, which ends recognition without an event.
+  }, [isListening, isRinging, listener, support, t])
 
   useEffect(() => {
     if (heardText === "") return

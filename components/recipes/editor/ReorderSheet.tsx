@@ -1,11 +1,7 @@
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from "react-native-gesture-handler"
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler"
 
 import { Button } from "@/components/Button"
 import { Icon } from "@/components/Icon"
@@ -64,8 +60,7 @@ export function ReorderSheet({ title, rows, onMove, onClose }: ReorderSheetProps
       footer={<Button label={t("common.done")} onPress={onClose} />}
       onClose={onClose}
     >
-      {/* On Android, gestures in a modal need a root view of their own. */}
-      <GestureHandlerRootView style={styles.list}>
+      <View style={styles.list}>
         {rows.map(({ id, text, isHeading }, index) => (
           <View
             key={id}
@@ -104,7 +99,7 @@ export function ReorderSheet({ title, rows, onMove, onClose }: ReorderSheetProps
             />
           </View>
         ))}
-      </GestureHandlerRootView>
+      </View>
     </Sheet>
   )
 }
