@@ -123,3 +123,9 @@ def test_speech_without_punctuation_is_split_into_steps():
         "Pour in the milk a little at a time",
         "Season it well",
     ]
+
+
+def test_servings_after_the_title_are_split_from_it():
+    draft = structure_transcript("I'm making tomato soup for four")
+
+    assert draft == Draft(title="Tomato soup", servings=4)

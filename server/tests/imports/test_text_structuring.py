@@ -128,3 +128,29 @@ def test_a_block_of_phrases_after_the_list_is_the_steps():
 @pytest.mark.parametrize("line", ["1 store bought pie crust", "1 roast chicken", "1 本 にんじん"])
 def test_an_amount_is_not_taken_for_a_step_number(line):
     assert structure_text(f"Pie\n2 eggs\n{line}").ingredients == ["2 eggs", line]
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("gyoza for 4", ("gyoza", 4)),
+        ("餃子　４人分", ("餃子", 4)),
+        ("Tea for Jo", ("Tea for Jo", None)),
+    ],
+)
+def test_servings_after_the_title_are_split_from_it(line, expected):
+    draft = structure_text(f"{line}\n2 eggs")
+
+    assert (draft.title, draft.servings) == expected
+
+
+def test_a_label_before_a_list_is_a_section_heading():
+    draft = structure_text("Gyoza\nfilling: 250g pork, 1/4 cabbage\nsauce: 2 tbsp soy sauce")
+
+    assert draft.ingredients == [
+        "filling:",
+        "250g pork",
+        "1/4 cabbage",
+        "sauce:",
+        "2 tbsp soy sauce",
+    ]

@@ -6,6 +6,7 @@ from itertools import pairwise
 from okawari.imports.structuring.english_mentions import find_english_mentions
 from okawari.imports.structuring.english_numbers import CORRECTION_WORD, apply_corrections
 from okawari.imports.structuring.mentions import Mention
+from okawari.imports.structuring.servings import COUNT
 from okawari.imports.structuring.words import (
     FOODS,
     KITCHEN_NOUNS,
@@ -44,6 +45,9 @@ TITLE = re.compile(
 )
 BARE_TITLE = re.compile(r"(?:my |our )?(?P<title>[^,.!?\d]{3,80})", re.IGNORECASE)
 TITLE_END = re.compile(rf" {PHRASES['title_ends']}\b.*", re.IGNORECASE)
+SERVINGS_AFTER_TITLE = re.compile(
+    rf" for (?:{COUNT})\b(?: people)?(?! {create_alternation(TIME_AND_HEAT_UNITS)}\b| of)"
+)
 LIST_INTRODUCTION = re.compile(
     rf"\b(?:ingredients?|{SPEAKER}(?: going to| gonna| also)? need|(?:i|we)(?:'ve got| have))\b",
     re.IGNORECASE,
@@ -83,7 +87,7 @@ def remove_fillers(utterance: str) -> str:
 
 
 def find_title(utterance: str, *, is_opening: bool) -> tuple[str, str] | None:
-    """Return the dish that `utterance` announces, and the rest of the utterance."""
+    """Return the dish that `utterance` announces, with any "for four", and the other words."""
     match = TITLE.search(utterance)
     if match is None and is_opening and is_bare_title(utterance):
         match = BARE_TITLE.match(utterance)
@@ -93,10 +97,13 @@ def find_title(utterance: str, *, is_opening: bool) -> tuple[str, str] | None:
     words = split_words(title)
     if not 0 < len(words) <= MAX_TITLE_WORD_COUNT or not NON_TITLE_WORDS.isdisjoint(words):
         return None
+    title_end = match.start("title") + len(title)
+    if servings := SERVINGS_AFTER_TITLE.match(utterance, title_end):
+        title, title_end = title + servings[0], servings.end()
     preamble = utterance[: match.start()]
     # A few words before the announcement ("today", "this is") belong to it.
     remainder = preamble if len(preamble.split()) > 2 else ""
-    remainder += utterance[match.start("title") + len(title) :].strip(" ,.!")
+    remainder += utterance[title_end:].strip(" ,.!")
     return title[0].upper() + title[1:], remainder
 
 

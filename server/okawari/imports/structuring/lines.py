@@ -80,6 +80,7 @@ INLINE_HEADING = re.compile(
     r"(?: ?[(（][^()（）]{1,20}[)）])?) ?[:：】]\s*(?=\S)",
     re.IGNORECASE,
 )
+INLINE_SECTION = re.compile(r"([^:：\d,、]{1,30})[:：] ?")
 # A comma inside parentheses or inside a number does not separate items.
 LIST_SEPARATOR = re.compile(r"(?:[;、，]|,(?!\d{3}|\d\D))(?![^()（）]{0,60}[)）])\s*(?:and )?")
 UNFINISHED_END = re.compile(r"(?:[,、&]|\b(?:a|and|for|in|into|of|or|the|to|until|with))$")
@@ -155,6 +156,8 @@ def split_inline_lists(line: Line) -> list[Line]:
     """Split "Ingredients: a, b. Method: c" and "2 eggs, 1 cup milk, salt" into a line each."""
     first_text, *labelled_parts = INLINE_HEADING.split(line.text)
     if not labelled_parts:
+        if section := split_inline_section(line):
+            return section
         items = split_items(line.text)
         if not is_ingredient_list(items):
             return [line]
@@ -171,6 +174,21 @@ def split_inline_lists(line: Line) -> list[Line]:
             *(create_line(item.strip()) for item in items),
         ]
     return lines
+
+
+def split_inline_section(line: Line) -> list[Line]:
+    """Split "Filling: 250 g pork, 1 leek" into a heading and its items, or return no lines."""
+    match = INLINE_SECTION.match(line.text)
+    if match is None or line.kind is Kind.METADATA or line.marker is Marker.NUMBER:
+        return []
+    items = split_items(line.text[match.end() :])
+    is_named_section = classify_line(match[1]) is Kind.SUBHEADING and not contains_food(match[1])
+    is_single_item = (
+        bool(items) and classify_line(items[0]) is Kind.MEASURED and contains_food(items[0])
+    )
+    if not is_ingredient_list(items) and not (is_named_section and is_single_item):
+        return []
+    return [replace(line, text=f"{match[1]}:"), *map(Line, items)]
 
 
 def split_items(text: str) -> list[str]:

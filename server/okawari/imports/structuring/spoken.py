@@ -10,7 +10,7 @@ from okawari.imports.structuring.english_mentions import find_english_mentions
 from okawari.imports.structuring.japanese_mentions import find_japanese_mentions
 from okawari.imports.structuring.lines import normalize_line_breaks
 from okawari.imports.structuring.mentions import Mention, merge_mentions
-from okawari.imports.structuring.servings import find_servings
+from okawari.imports.structuring.servings import find_servings, split_title_servings
 from okawari.imports.structuring.words import JAPANESE_CHARACTER
 
 MIN_JAPANESE_CHARACTER_SHARE = 0.2
@@ -51,7 +51,9 @@ def structure_transcript(transcript: str) -> Draft:
         utterance = rules.remove_fillers(spoken_utterance)
         is_opening = not draft.steps and not all_mentions and len(asides) <= 1
         if not draft.title and (announcement := rules.find_title(utterance, is_opening=is_opening)):
-            draft.title, remainder = announcement
+            title, remainder = announcement
+            draft.title, servings = split_title_servings(title)
+            draft.servings = servings or draft.servings
             utterance = rules.remove_fillers(remainder)
         if not utterance.strip(".。!！ "):
             continue

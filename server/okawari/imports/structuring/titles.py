@@ -2,7 +2,7 @@
 
 import re
 
-from okawari.imports.structuring.line_kinds import Kind
+from okawari.imports.structuring.line_kinds import Kind, classify_line
 from okawari.imports.structuring.lines import Line, Marker
 from okawari.imports.structuring.servings import find_servings
 from okawari.imports.structuring.words import DISHES, contains_food, split_words
@@ -53,6 +53,8 @@ def can_be_title(line: Line, *, is_first: bool) -> bool:
     if line.kind in (Kind.INSTRUCTION, Kind.PROSE):
         is_sentence = line.text.endswith((".", "。", ":")) or len(split_words(line.text)) > 12
         return not is_sentence and (is_first or line.relative_height is not None)
+    if line.text.endswith(":") and classify_line(line.text[:-1]) is Kind.SUBHEADING:
+        return False
     is_list_item = line.marker is Marker.BULLET and not is_first
     return line.kind in (Kind.FRAGMENT, Kind.SUBHEADING) and not is_list_item
 

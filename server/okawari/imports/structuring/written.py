@@ -6,7 +6,11 @@ from dataclasses import replace
 from okawari.imports.structuring.draft import Draft
 from okawari.imports.structuring.lines import Line, Marker, split_lines
 from okawari.imports.structuring.roles import Role, assign_roles
-from okawari.imports.structuring.servings import find_servings, states_only_servings
+from okawari.imports.structuring.servings import (
+    find_servings,
+    split_title_servings,
+    states_only_servings,
+)
 from okawari.imports.structuring.spoken import list_mentioned_ingredients, structure_transcript
 from okawari.imports.structuring.titles import clean_title, find_title_index
 
@@ -33,8 +37,8 @@ def structure_lines(lines: list[Line]) -> Draft:
     title_index = find_title_index(lines)
     note_lines: list[str] = []
     if title_index is not None:
-        draft.title = clean_title(lines[title_index].text)
-        draft.servings = find_servings(lines[title_index].text)
+        draft.title, servings = split_title_servings(clean_title(lines[title_index].text))
+        draft.servings = servings or find_servings(lines[title_index].text)
         note_lines = [line.text for line in lines[:title_index]]
         lines = lines[title_index + 1 :]
 
