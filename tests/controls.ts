@@ -2,8 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native"
 
 type Name = string | RegExp
 
+/** Waits until the control is enabled, since a press before that does nothing. */
 export async function pressControl(role: "button" | "checkbox" | "radio" | "tab", name: Name) {
-  await fireEvent.press(await screen.findByRole(role, { name }))
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
 }
 
 export function pressButton(name: Name) {

@@ -1,15 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 
 import { encodeDataUri } from "@/dev/fakes/archiveFiles"
 import { createPaprikaArchive, createZip } from "@/tests/archiveFixtures"
+import { pressButton } from "@/tests/controls"
 import { getCurrentRoute, navigate, renderApp } from "@/tests/renderApp"
 
 const ARCHIVE = createPaprikaArchive([{ name: "Soup" }, { name: "Stew" }], {
   "Pie.paprikarecipe": "{",
 })
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }))
 
 describe("importing", () => {
   async function chooseFile(bytes: Uint8Array | null) {

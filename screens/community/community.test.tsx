@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { createErrorResponse } from "@/dev/fakes/network"
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import { buildRecord } from "@/tests/buildRecord"
+import { pressButton } from "@/tests/controls"
 import { signIn, TEST_ACCOUNT } from "@/tests/createTestServices"
 import { navigate, openTab, renderApp } from "@/tests/renderApp"
 
@@ -29,7 +30,6 @@ const STEW_SUMMARY = {
 
 const createPage = (...items: object[]) => ({ items, nextCursor: null })
 const findButton = (name: string | RegExp) => screen.findByRole("button", { name })
-const pressButton = async (name: string | RegExp) => fireEvent.press(await findButton(name))
 
 async function renderAsMember() {
   const app = await renderApp()

@@ -3,15 +3,12 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { createErrorResponse } from "@/dev/fakes/network"
 import type { ChatMessage, DishRequest, SharedMeal } from "@/services/groups/types"
 import { buildGroup, OTHER_MEMBER } from "@/tests/buildGroup"
+import { pressButton } from "@/tests/controls"
 import { TEST_ACCOUNT } from "@/tests/createTestServices"
 import { getCurrentRoute, navigate } from "@/tests/renderApp"
 import { renderGroupApp } from "@/tests/renderGroupApp"
 
 const groupId = buildGroup().id
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }))
-}
 
 describe("meals", () => {
   const MEAL: SharedMeal = {

@@ -5,6 +5,7 @@ import { createErrorResponse } from "@/dev/fakes/network"
 import { useDefaultGroupStore } from "@/stores/defaultGroup"
 import { usePendingInviteStore } from "@/stores/pendingInvite"
 import { buildGroup, OTHER_MEMBER } from "@/tests/buildGroup"
+import { pressButton } from "@/tests/controls"
 import { TEST_ACCOUNT } from "@/tests/createTestServices"
 import { getCurrentRoute, navigate, openTab, renderApp } from "@/tests/renderApp"
 import { renderGroupApp } from "@/tests/renderGroupApp"
@@ -12,10 +13,6 @@ import { renderGroupApp } from "@/tests/renderGroupApp"
 const GROUP = buildGroup()
 const groupId = GROUP.id
 const PREVIEW = { name: "Family", ownerName: "Ken", memberCount: 1, joinedGroupId: null }
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }))
-}
 
 describe("the Groups tab", () => {
   it("shows a guest what signing in adds", async () => {

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import { buildRecord } from "@/tests/buildRecord"
+import { pressButton } from "@/tests/controls"
 import { signIn } from "@/tests/createTestServices"
 import { getCurrentRoute, navigate, renderApp } from "@/tests/renderApp"
 
@@ -10,10 +11,6 @@ const FIELDS = {
   ingredients: parseIngredientLines(["200 g flour", "Filling:", "2 leeks"]),
   steps: ["Sift the flour."],
   sourceUrl: "https://example.com/pie",
-}
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole("button", { name }))
 }
 
 async function renderDetail(cookDates: string[] = []) {

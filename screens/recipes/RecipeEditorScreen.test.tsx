@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/rea
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import type { NewRecordFields } from "@/domain/records/defaults"
 import { buildGroup } from "@/tests/buildGroup"
+import { pressButton } from "@/tests/controls"
 import { signIn, TEST_ACCOUNT } from "@/tests/createTestServices"
 import { getCurrentRoute, navigate, renderApp } from "@/tests/renderApp"
 
@@ -10,10 +11,6 @@ const STEW = {
   title: "Stew",
   ingredients: parseIngredientLines(["2 leeks", "1 l stock"]),
   steps: ["Chop.", "Simmer."],
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }))
 }
 
 async function enterText(label: string, text: string) {

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native"
 
+import { pressButton } from "@/tests/controls"
 import { getCurrentRoute, navigate, openTab, renderApp } from "@/tests/renderApp"
 
 const PAGE_URL = "https://example.com/soup"
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole("button", { name }))
-}
 
 async function renderRecipeList() {
   const app = await renderApp()
