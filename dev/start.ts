@@ -4,7 +4,7 @@ import { existsSync } from "node:fs"
 import concurrently from "concurrently"
 
 if (!existsSync("server/.venv/bin/python")) {
-  console.error("The server's packages are missing. Run: poetry -C server install")
+  console.error("The server's packages are missing. Run: poetry -C server install --compile")
   process.exit(1)
 }
 
