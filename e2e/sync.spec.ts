@@ -21,6 +21,13 @@ async function expectJournal(phone: Phone) {
   for (const title of MEAL_TITLES) await expect(phone.getText(title)).toBeVisible()
 }
 
+async function connectThroughProxy(phone: Phone) {
+  const proxy = await startTcpProxy()
+  await phone.page.addInitScript((url) => (window.okawariApiUrl = url), proxy.url)
+  await phone.restart()
+  return proxy
+}
+
 async function signInBoth(phone: Phone, secondPhone: Phone) {
   const { email } = await signIn(phone)
   await signIn(secondPhone, "Hana", email)
@@ -62,11 +69,14 @@ test("acceptance 10: a meal added in airplane mode is saved, and syncs once back
   phone,
   openPhone,
 }) => {
+  // Chromium's offline mode can lapse during a reload, so the proxy is closed as well.
+  const proxy = await connectThroughProxy(phone)
   const secondPhone = await openPhone()
   await signInBoth(phone, secondPhone)
   await secondPhone.openTab("Meals")
 
   await phone.setOffline(true)
+  proxy.setAvailable(false)
   await phone.getButton("Log a meal").click()
   await phone.getField("What did you eat?").fill("Onigiri")
   await phone.getButton("Save meal").click()
@@ -77,6 +87,7 @@ test("acceptance 10: a meal added in airplane mode is saved, and syncs once back
   await expect(phone.getText("Offline")).toBeVisible()
   await expect(secondPhone.getText("No meals yet")).toBeVisible()
 
+  proxy.setAvailable(true)
   await phone.setOffline(false)
   await expect(secondPhone.getText("Onigiri")).toBeVisible()
   await expect(phone.getText("Offline")).toBeHidden()
@@ -187,9 +198,7 @@ test("the app says that the server is down, and recovers by itself when it is ba
   phone,
   openPhone,
 }) => {
-  const proxy = await startTcpProxy()
-  await phone.page.addInitScript((url) => (window.okawariApiUrl = url), proxy.url)
-  await phone.restart()
+  const proxy = await connectThroughProxy(phone)
   const secondPhone = await openPhone()
   await signInBoth(phone, secondPhone)
   const date = await phone.getDate()

@@ -108,6 +108,12 @@ describe("sign-in", () => {
     expect(titles.sort()).toEqual(["Soup", "Stew"])
   })
 
+  test("holds other requests until it has the token", async () => {
+    const { account, api, listRequests } = await startHeadlessApp()
+    await Promise.all([account.signIn(SESSION), api.GET("/groups")])
+    expect(listRequests("GET /groups")[0]?.headers.get("Authorization")).toBe("Bearer token")
+  })
+
   test("is cancelled by a sign-out", async () => {
     const { account, server } = await startHeadlessApp()
     server.setHandler(MIGRATE, () => new Promise(() => {}))
@@ -162,6 +168,12 @@ describe("sign-out", () => {
     expect(device.mediaFiles.files.size).toBe(0)
     expect(device.cacheStorage.getAllKeys()).toEqual([])
     expect(device.secretStorage.values.size).toBe(0)
+  })
+
+  test("cancels a request that is made meanwhile", async () => {
+    const { account, api } = await startSignedInApp()
+    void account.signOut()
+    await expect(api.GET("/groups")).rejects.toMatchObject({ code: "cancelled" })
   })
 
   test("revokes the session on the server", async () => {

@@ -46,6 +46,9 @@ export class Connection {
     send: (context: RequestContext) => Promise<Result>,
     options: RequestOptions = {},
   ): Promise<Result> {
+    if (!options.token && this.accountStore.getState().isChangingSession) {
+      await this.waitForSessionChange()
+    }
     const token = options.token ?? this.accountStore.getState().token
     const headers = this.getHeaders(token)
     const response = await runWithTimeout((signal) => send({ headers, signal }), options).catch(
@@ -63,6 +66,18 @@ export class Connection {
     const isCurrentToken = token !== null && token === this.accountStore.getState().token
     if (response.status === 401 && isCurrentToken) this.onSessionExpired()
     throw error
+  }
+
+  /** Rejects when the change was a sign-out, since the request was made for the former account. */
+  private waitForSessionChange(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const unsubscribe = this.accountStore.subscribe(({ account, isChangingSession }) => {
+        if (isChangingSession) return
+        unsubscribe()
+        if (account) resolve()
+        else reject(new ApiError("cancelled", "The request was cancelled by sign-out"))
+      })
+    })
   }
 }
 
