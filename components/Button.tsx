@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native"
 
+import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { createStyles } from "@/theme/createStyles"
 import { MIN_TOUCH_SIZE, radius, spacing } from "@/theme/metrics"
 import { useTheme } from "@/theme/ThemeProvider"
@@ -48,6 +49,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles()
   const { colors } = useTheme()
+  // On a small screen, the label of a half-width button needs the icon's room.
+  const isIconShown = !useIsNarrow() || size === "small"
   const color = CONTENT_COLORS[variant]
   const iconSize = size === "small" ? 16 : 19
 
@@ -60,7 +63,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
+      {icon && isIconShown && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
       <Text variant={TEXT_VARIANTS[size]} color={color} isCentered style={styles.label}>
         {label}
       </Text>

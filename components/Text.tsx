@@ -22,7 +22,7 @@ export function Text({
   const { colors, typography } = useTheme()
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "title" ? 1.5 : undefined}
+      maxFontSizeMultiplier={variant === "title" || variant === "heading" ? 1.5 : undefined}
       {...textProps}
       style={[
         typography[variant],

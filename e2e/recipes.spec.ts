@@ -31,7 +31,7 @@ test("acceptance 2: cooking a recipe a third time makes it repertoire, last cook
 
   await phone.getButton("Cooked it").click()
 
-  await expect(phone.getText("Cooked 3 times · last today")).toBeVisible()
+  await expect(phone.getText("Cooked 3 times · most recently today")).toBeVisible()
   await expect(phone.getText("Repertoire")).toBeVisible()
 })
 
@@ -96,5 +96,5 @@ test("two offline devices that each cook a recipe agree on the count", async ({ 
   }
 
   for (const phone of phones)
-    await expect(phone.getText("Cooked 4 times · last today")).toBeVisible()
+    await expect(phone.getText("Cooked 4 times · most recently today")).toBeVisible()
 })

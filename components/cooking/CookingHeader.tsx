@@ -56,11 +56,12 @@ export function CookingHeader({ session, onAddRecipe }: CookingHeaderProps): Rea
           onClose={() => setSheet(null)}
         />
       )}
-      <RecipePicker
-        visible={sheet === "recipes"}
-        onSelect={(recipe) => onAddRecipe(recipe.id)}
-        onClose={() => setSheet(null)}
-      />
+      {sheet === "recipes" && (
+        <RecipePicker
+          onSelect={(recipe) => onAddRecipe(recipe.id)}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </View>
   )
 }

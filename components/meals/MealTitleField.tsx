@@ -124,11 +124,9 @@ export function MealTitleField({ control }: { control: Control<MealFormValues> }
           />
         </RowCard>
       )}
-      <RecipePicker
-        visible={isPickerOpen}
-        onSelect={linkRecipe}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      {isPickerOpen && (
+        <RecipePicker onSelect={linkRecipe} onClose={() => setIsPickerOpen(false)} />
+      )}
     </Field>
   )
 }

@@ -38,7 +38,7 @@ export function PlanEntryRow({ entry }: { entry: PlanEntry }): ReactElement {
           </View>
         }
       />
-      <SyncErrorNotice collection="plan_entries" recordId={entry.id} />
+      <SyncErrorNotice collection="plan_entries" recordId={entry.id} isInset />
       {isMoving && (
         <MoveEntrySheet entry={entry} title={title} onClose={() => setIsMoving(false)} />
       )}

@@ -39,11 +39,7 @@ export function RecipeField({ title, photoUrl, error, onSelect }: RecipeFieldPro
           onPress={() => setIsPickerOpen(true)}
         />
       </Card>
-      <RecipePicker
-        visible={isPickerOpen}
-        onSelect={onSelect}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      {isPickerOpen && <RecipePicker onSelect={onSelect} onClose={() => setIsPickerOpen(false)} />}
     </Field>
   )
 }

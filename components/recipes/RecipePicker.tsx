@@ -13,20 +13,12 @@ import { useRecipeEntries } from "@/hooks/recipes/useRecipeEntries"
 import { RecipeRow } from "./RecipeRow"
 
 interface RecipePickerProps {
-  visible: boolean
   onSelect(recipe: Recipe): void
   /** Also called after `onSelect`. */
   onClose(): void
 }
 
-export function RecipePicker({ visible, ...sheetProps }: RecipePickerProps): ReactElement | null {
-  return visible ? <RecipePickerSheet {...sheetProps} /> : null
-}
-
-function RecipePickerSheet({
-  onSelect,
-  onClose,
-}: Omit<RecipePickerProps, "visible">): ReactElement {
+export function RecipePicker({ onSelect, onClose }: RecipePickerProps): ReactElement {
   const { t } = useTranslation()
   const [query, setQuery] = useState("")
   const allEntries = useRecipeEntries("recentlyCooked")

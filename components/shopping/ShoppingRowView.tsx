@@ -39,7 +39,7 @@ export function ShoppingRowView({ row, onChange, onEdit }: ShoppingRowViewProps)
         onLongPress={onEdit}
       />
       {row.items.map(({ id }) => (
-        <SyncErrorNotice key={id} collection="shopping_items" recordId={id} />
+        <SyncErrorNotice key={id} collection="shopping_items" recordId={id} isInset />
       ))}
     </>
   )

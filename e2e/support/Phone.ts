@@ -55,7 +55,10 @@ export class Phone {
   async setOffline(isOffline: boolean): Promise<void> {
     const context = this.page.context()
     await context.unroute(`${PREVIEW_URL}/**`)
+    await context.unroute(`${API_URL}/**`)
     if (isOffline) {
+      // Chromium's offline mode can lapse while a page reloads.
+      await context.route(`${API_URL}/**`, (route) => route.abort("internetdisconnected"))
       await context.route(`${PREVIEW_URL}/**`, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       )

@@ -63,7 +63,7 @@ export async function withLargeText(page: Page, action: () => Promise<void>): Pr
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element)
       const isIconOrInitial = fontFamily.includes("ionicons") || element.closest("[aria-hidden]")
       if (isIconOrInitial || element.closest("[data-testid=tab-bar]")) return []
-      const scale = parseFloat(fontSize) >= 28 || element.closest("[role=tab]") ? 1.5 : 2
+      const scale = parseFloat(fontSize) >= 25 || element.closest("[role=tab]") ? 1.5 : 2
       element.dataset.textIndex = String(index)
       return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`
     })

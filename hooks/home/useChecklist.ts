@@ -14,7 +14,7 @@ export interface ChecklistTask {
 interface Checklist {
   tasks: ChecklistTask[]
   isVisible: boolean
-  /** Whether the journal has nothing in it yet. */
+  /** Whether the journal and the groups' plans have nothing in them yet. */
   isFirstRun: boolean
 }
 
@@ -27,6 +27,7 @@ export function useChecklist(): Checklist {
   const isOwnRecord = useIsOwnRecord()
   const accountId = useAccount()?.id
   const isHidden = usePlanPreferences((state) => state.isChecklistHidden)
+  const planEntries = useRecords("plan_entries")
   const tasks: ChecklistTask[] = [
     {
       key: "meal",
@@ -40,9 +41,7 @@ export function useChecklist(): Checklist {
     },
     {
       key: "plan",
-      isDone: useRecords("plan_entries").some(
-        ({ addedBy }) => addedBy === null || addedBy === accountId,
-      ),
+      isDone: planEntries.some(({ addedBy }) => addedBy === null || addedBy === accountId),
       open: () => navigation.navigate("PlanEntryEditor"),
     },
   ]
@@ -54,5 +53,6 @@ export function useChecklist(): Checklist {
   }, [isComplete])
 
   const isVisible = !isHidden && !isComplete
-  return { tasks, isVisible, isFirstRun: isVisible && !tasks.some((task) => task.isDone) }
+  const isEmpty = planEntries.length === 0 && !tasks.some((task) => task.isDone)
+  return { tasks, isVisible, isFirstRun: isVisible && isEmpty }
 }

@@ -75,7 +75,7 @@ export const recipes = {
     cookedCount_one: "Cooked once",
     cookedCount_other: "Cooked {{count}} times",
     lastCookedOn: "last on {{date}}",
-    lastCookedToday: "last today",
+    lastCookedToday: "most recently today",
     cookedIt: "Cooked it",
     title: "Recipe",
     goBack: "Go back",

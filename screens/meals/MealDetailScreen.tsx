@@ -53,7 +53,7 @@ export function MealDetailScreen({
     <>
       <IconButton
         variant="circle"
-        icon="pencil"
+        icon="create-outline"
         label={t("meals.detail.edit")}
         onPress={() => navigation.navigate("MealEditor", { mealId })}
       />

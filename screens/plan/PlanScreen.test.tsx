@@ -61,6 +61,19 @@ function holdNextResponse(network) {
 }
 
 describe("calendar", () => {
+  test("a recipe is found in the picker and planned", async () => {
+    const { records } = await renderPlan()
+    await act(() => records.create("recipes", { title: "Crème caramel" }))
+    await navigate("PlanEntryEditor")
+    await pressButton(/^Choose a recipe/)
+
+    await fillField("Search title or ingredient", "creme")
+    await pressButton(/^Crème caramel/)
+    await pressButton("Add to plan")
+
+    expect(records.list("plan_entries").map(({ text }) => text)).toEqual(["Stew", "Crème caramel"])
+  })
+
   test("a note is added to the day that was tapped", async () => {
     const { records } = await renderPlan()
 
@@ -263,6 +276,29 @@ describe("groups", () => {
     await pressButton("Log Stew as eaten")
 
     expect(records.list("meal_records")).toMatchObject([{ groupIds: [] }])
+  })
+
+  test("a new member's Home shows what another member planned", async () => {
+    const { records, recipe, entry, group, server, services } = await renderGroupPlan()
+    await act(() => records.remove("recipes", [recipe.id]))
+    await act(() => records.remove("plan_entries", [entry.id]))
+    const partnerEntry = {
+      ...entry,
+      id: "partner-entry",
+      type: "text",
+      recipeId: null,
+      text: "Tacos",
+    }
+    server.sync.setRecord("plan_entries", partnerEntry.id, {
+      ...partnerEntry,
+      groupId: group.id,
+      addedBy: "partner",
+    })
+    await act(() => services.sync.run())
+
+    await openTab("Home")
+
+    expect(await screen.findByText("Tacos")).toBeOnTheScreen()
   })
 
   test("a phone that has no default group yet offers to choose one", async () => {

@@ -9,7 +9,6 @@ import type { CookedLabel } from "@/domain/recipes/cookStats"
 import type { Recipe } from "@/domain/records/types"
 import { useLogCooked } from "@/hooks/recipes/useLogCooked"
 import { useIsOwnRecord } from "@/hooks/useAccount"
-import { useIsNarrow } from "@/hooks/useIsNarrow"
 import { useRootNavigation } from "@/hooks/useRootNavigation"
 
 import { CookHistory } from "./CookHistory"
@@ -30,7 +29,6 @@ interface RecipeDetailProps {
 export function RecipeDetail({ recipe, initialServings }: RecipeDetailProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const isNarrow = useIsNarrow()
   const isOwn = useIsOwnRecord()(recipe)
   const [chosenServings, setChosenServings] = useState(initialServings)
   const [newLabel, setNewLabel] = useState<CookedLabel | null>(null)
@@ -43,13 +41,13 @@ export function RecipeDetail({ recipe, initialServings }: RecipeDetailProps): Re
     <ButtonRow>
       <Button
         variant={canCook ? "secondary" : "primary"}
-        icon={isNarrow ? undefined : "checkmark-circle-outline"}
+        icon="checkmark-circle-outline"
         label={t("recipes.detail.cookedIt")}
         onPress={() => logCooked(recipe)}
       />
       {canCook && (
         <Button
-          icon={isNarrow ? undefined : "flame"}
+          icon="flame"
           label={t("recipes.detail.startCooking")}
           onPress={() => navigation.navigate("Cooking", { recipeId: recipe.id, servings })}
         />
