@@ -41,6 +41,8 @@ const VAGUE_COUNT = createPattern("(?:a )?(?:few|couple(?: of)?|little|bit of) |
 const FIRST_NUMBER = createPattern(
   String.raw`${CARDINAL}(?! ?%|[.,/]?\d|-(?:spice|grain|bean|minute|up)|(?:st|nd|rd|th)\b)`,
 )
+// Old typewriters have no key for 1, so cards use a capital I.
+const TYPEWRITTEN_ONE = new RegExp(`^I(?= ${ENGLISH_UNIT})`, "i")
 const AND_A_HALF = createPattern("and a half")
 const SECOND_NUMBER = createPattern(`(?:[-–—−~〜]|to |or ) ?(${CARDINAL})`)
 const DOZEN = createPattern(`dozen${WORD_END}`)
@@ -120,7 +122,7 @@ function readRepeatedUnitRange(scanner: Scanner, amount: Amount): Amount {
 
 /** Reads the amount that `line` starts with. `line` has no parentheses. */
 export function readLeadingAmount(line: string, isAfterName = false): LeadingAmount {
-  const scanner = new Scanner(line)
+  const scanner = new Scanner(line.replace(TYPEWRITTEN_ONE, "1"))
   scanner.readNote(PART_OF)
   scanner.readNote(QUALIFIER)
   const isVague = scanner.readNote(VAGUE_COUNT)

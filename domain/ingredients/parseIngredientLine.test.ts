@@ -11,6 +11,7 @@ describe("an English line", () => {
     ["3 large leeks, washed", 3, "", "leeks", "large, washed"],
     ["salt to taste", null, "", "salt", "to taste"],
     ["a pinch of sumac", null, "pinch", "sumac", ""],
+    ["I CAN GREEN BEANS", 1, "CAN", "GREEN BEANS", ""],
     ["an onion", 1, "", "onion", ""],
     ["half a swede", 0.5, "", "swede", ""],
     ["one and a half cups barley", 1.5, "cups", "barley", ""],
