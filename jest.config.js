@@ -31,4 +31,9 @@ function createPhoneProject(platform) {
 module.exports = {
   projects: [logicProject, createPhoneProject("ios"), createPhoneProject("android")],
   testTimeout: 120_000,
+  collectCoverageFrom: [
+    "AppRoot.tsx",
+    "{components,domain,hooks,navigation,screens,services,stores,theme,validators}/**/*.{ts,tsx}",
+    "!**/*.test.{ts,tsx}",
+  ],
 }
