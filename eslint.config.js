@@ -40,7 +40,7 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/consistent-type-imports": "error",
@@ -52,7 +52,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     ignores: TEST_FILES,
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
