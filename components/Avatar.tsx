@@ -13,7 +13,7 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, size = 36 }: AvatarProps): ReactElement {
-  const { fill, text } = useTheme().tones[pickTone(name)]
+  const { fill, text } = useTheme().tones[pickTone(name, ["rose", "indigo", "sage"])]
   return (
     <View
       aria-hidden

@@ -1,9 +1,9 @@
 import type { Tone } from "./colors"
 
-const DECORATIVE_TONES = ["rose", "sage", "indigo", "gold"] as const
+const DECORATIVE_TONES: Tone[] = ["rose", "sage", "indigo", "gold"]
 
-/** Returns a tone that is the same for the same `text` on every device. */
-export function pickTone(text: string): Tone {
+/** Returns one of `tones`, which is the same for the same `text` on every device. */
+export function pickTone(text: string, tones = DECORATIVE_TONES): Tone {
   const checksum = Array.from(text).reduce((sum, character) => sum + character.charCodeAt(0), 0)
-  return DECORATIVE_TONES[checksum % DECORATIVE_TONES.length] ?? "rose"
+  return tones[checksum % tones.length] ?? "rose"
 }
