@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os"
+
 import { defineConfig } from "@playwright/test"
 
 import {
@@ -30,7 +32,7 @@ export default defineConfig<PhoneOptions>({
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? "test-results",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.E2E_PREVIEW_URL ? 1 : "100%",
+  workers: process.env.E2E_PREVIEW_URL ? 1 : availableParallelism(),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },

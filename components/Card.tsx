@@ -62,10 +62,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.soft,
     borderWidth: 1,
     borderTopWidth: 0,
+    // Equal to the first row's top border, so that a recycled row keeps its height.
+    paddingTop: 1,
     overflow: "hidden",
   },
   firstSegment: {
     borderTopWidth: 1,
+    paddingTop: 0,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
