@@ -40,7 +40,7 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/consistent-type-imports": "error",
@@ -52,7 +52,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
