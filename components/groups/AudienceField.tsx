@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { Chip, ChipRow } from "@/components/Chip"
 import { Field } from "@/components/Field"
+import { toggleItem } from "@/domain/toggleItem"
 import { useGroups } from "@/hooks/queries/useGroups"
 
 interface AudienceFieldProps {
@@ -15,11 +16,6 @@ export function AudienceField({ groupIds, onChange }: AudienceFieldProps): React
   const { t } = useTranslation()
   const groups = useGroups()
   if (groups.length === 0) return null
-
-  function toggleGroup(groupId: string): void {
-    const otherIds = groupIds.filter((id) => id !== groupId)
-    onChange(groupIds.includes(groupId) ? otherIds : [...otherIds, groupId])
-  }
 
   return (
     <Field label={t("groups.audience.label")}>
@@ -38,7 +34,7 @@ export function AudienceField({ groupIds, onChange }: AudienceFieldProps): React
             label={name}
             selectionRole="checkbox"
             isSelected={groupIds.includes(id)}
-            onPress={() => toggleGroup(id)}
+            onPress={() => onChange(toggleItem(groupIds, id))}
           />
         ))}
       </ChipRow>

@@ -1,4 +1,4 @@
-import { parseJsonObject, type JsonObject } from "@/domain/sync/json"
+import { parseJsonObject, type JsonObject } from "@/domain/json"
 import type { Network } from "@/services/device/network"
 import type { SocketOptions } from "@/services/realtime/openSocket"
 

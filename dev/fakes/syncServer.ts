@@ -1,5 +1,5 @@
+import type { JsonObject } from "@/domain/json"
 import { applyChange } from "@/domain/sync/changes"
-import type { JsonObject } from "@/domain/sync/json"
 import type { PushedChange } from "@/services/sync/protocol"
 import type { Account } from "@/stores/accountStore"
 

@@ -1,10 +1,7 @@
 import { readFileSync } from "node:fs"
 
-import { createFakeCacheStorage } from "@/dev/fakes/cacheStorage"
-import { createFakeIds } from "@/dev/fakes/ids"
-import { createFakeMediaFiles } from "@/dev/fakes/mediaFiles"
-import { createFakeRecordStorage } from "@/dev/fakes/recordStorage"
-import { createFakeSecretStorage } from "@/dev/fakes/secretStorage"
+import { createDevSession } from "@/dev/headless/createDevSession"
+import { createHeadlessDevice } from "@/dev/headless/createHeadlessDevice"
 import { addCalendarDays, type CalendarDate, toCalendarDate } from "@/domain/dates/calendarDate"
 import { parseIngredientLines } from "@/domain/ingredients/parseIngredientLine"
 import type { Recipe, RecordFields } from "@/domain/records/types"
@@ -28,27 +25,14 @@ export async function signInMember(
   email: string,
   displayName: string,
 ): Promise<Member> {
-  const response = await fetch(`${apiUrl}/dev/sessions`, {
-    method: "POST",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify({ email, displayName }),
-  })
   const network: Network = {
     fetch: (request, signal) => fetch(request, { signal }),
     openSocket,
     subscribe: () => () => {},
   }
-  const device = {
-    network,
-    cacheStorage: createFakeCacheStorage(),
-    ids: createFakeIds(),
-    recordStorage: createFakeRecordStorage(),
-    secretStorage: createFakeSecretStorage(),
-    mediaFiles: createFakeMediaFiles(network),
-  }
-  const member = createServices({ device, apiUrl })
+  const member = createServices({ device: createHeadlessDevice(network), apiUrl })
   await member.start()
-  await member.account.signIn(await response.json())
+  await member.account.signIn(await createDevSession(apiUrl, email, displayName))
   await member.sync.run()
   return member
 }

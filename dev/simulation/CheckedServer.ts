@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto"
 
 import { createDevSession } from "@/dev/headless/createDevSession"
 import { requestJson, sendHttpRequest, toResponse } from "@/dev/headless/sendHttpRequest"
-import type { JsonObject } from "@/domain/sync/json"
+import type { JsonObject } from "@/domain/json"
 import type { Session } from "@/services/account/AccountService"
 import type { PushedChange, PushResult } from "@/services/sync/protocol"
 

@@ -1,8 +1,8 @@
 import { SAMPLE_PHOTO_URI } from "@/dev/fakes/samplePhoto"
 import type { Random } from "@/dev/headless/Random"
+import type { JsonObject } from "@/domain/json"
 import type { Collection } from "@/domain/records/types"
 import { COLLECTIONS } from "@/domain/sync/collections"
-import type { JsonObject } from "@/domain/sync/json"
 import type { NewRecord } from "@/services/sync/Records"
 
 import { UNIQUE_TEXT_PREFIX } from "./CheckedServer"

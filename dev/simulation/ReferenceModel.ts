@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util"
 
-import type { JsonObject } from "@/domain/sync/json"
+import type { JsonObject } from "@/domain/json"
 import type { PushedChange } from "@/services/sync/protocol"
 
 export const MERGED_LISTS = ["tags", "groupIds", "photoUrls", "scenePhotoUrls", "audioUrls"]

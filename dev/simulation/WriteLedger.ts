@@ -1,6 +1,6 @@
 import assert from "node:assert/strict"
 
-import type { JsonObject } from "@/domain/sync/json"
+import type { JsonObject } from "@/domain/json"
 import type { PushedChange } from "@/services/sync/protocol"
 
 import { getList, MERGED_LISTS } from "./ReferenceModel"

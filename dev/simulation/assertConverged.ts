@@ -1,7 +1,7 @@
 import assert from "node:assert/strict"
 
+import type { JsonObject } from "@/domain/json"
 import { COLLECTIONS } from "@/domain/sync/collections"
-import type { JsonObject } from "@/domain/sync/json"
 import { parseLocalRecord } from "@/domain/sync/localRecord"
 import { parseRecordKey, RECORD_KEY_PREFIX } from "@/services/sync/storageKeys"
 

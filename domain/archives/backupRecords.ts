@@ -2,7 +2,7 @@
 import { isValid } from "date-fns/isValid"
 import { parseISO } from "date-fns/parseISO"
 
-import { isJsonObject } from "@/domain/importers/jsonValues"
+import { isJsonObject } from "@/domain/json"
 import { LIMITS } from "@/domain/limits"
 import { RECORD_DEFAULTS } from "@/domain/records/defaults"
 import type { Collection } from "@/domain/records/types"

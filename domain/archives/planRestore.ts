@@ -1,4 +1,5 @@
-import { isJsonObject, readList, readSingleLine } from "@/domain/importers/jsonValues"
+import { readList, readSingleLine } from "@/domain/importers/jsonValues"
+import { isJsonObject } from "@/domain/json"
 import type { Collection } from "@/domain/records/types"
 
 import { type Archive, MAX_RETAINED_CHARACTER_COUNT, readJsonEntry } from "./archiveEntries"

@@ -1,5 +1,6 @@
 import { addCalendarDays, type CalendarDate } from "@/domain/dates/calendarDate"
 import type { MealEvent, MealRecord } from "@/domain/records/types"
+import { compareCodeUnits } from "@/domain/text/compare"
 
 /** Returns a test for `date` and the days next to it, since a gathering can span midnight or a weekend. */
 export function createNearDateTest(date: CalendarDate): (other: CalendarDate) => boolean {
@@ -17,7 +18,7 @@ export function groupMealsByEvent(meals: readonly MealRecord[]): Map<string, Mea
     mealsByEventId.set(meal.eventId, [...eventMeals, meal])
   }
   for (const eventMeals of mealsByEventId.values()) {
-    eventMeals.sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1))
+    eventMeals.sort((first, second) => compareCodeUnits(first.createdAt, second.createdAt))
   }
   return mealsByEventId
 }

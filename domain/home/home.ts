@@ -2,6 +2,7 @@ import { addCalendarDays, type CalendarDate } from "@/domain/dates/calendarDate"
 import { isEaten, sortByCreation } from "@/domain/plan/entries"
 import type { CookStats } from "@/domain/recipes/cookStats"
 import type { MealRecord, PlanEntry, Recipe } from "@/domain/records/types"
+import { compareCodeUnits } from "@/domain/text/compare"
 
 const STALE_DAY_COUNT = 60
 
@@ -22,9 +23,7 @@ export function findStaleRecipes(
     const lastCookedAt = cookStats.get(recipe.id)?.lastCookedAt
     if (lastCookedAt && lastCookedAt <= latestDate) staleRecipes.push({ recipe, lastCookedAt })
   }
-  return staleRecipes.sort(
-    (a, b) => Number(a.lastCookedAt > b.lastCookedAt) - Number(a.lastCookedAt < b.lastCookedAt),
-  )
+  return staleRecipes.sort((a, b) => compareCodeUnits(a.lastCookedAt, b.lastCookedAt))
 }
 
 /** Returns today's entries from every plan that the user can see: uneaten first, then recipes. */

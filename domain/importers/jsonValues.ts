@@ -1,13 +1,9 @@
-export type JsonObject = Record<string, unknown>
+import { isJsonObject, type JsonObject } from "@/domain/json"
 
 // PostgreSQL cannot store NUL, and the other control characters are invisible in the editor.
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\ufeff/gu
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g
 const HORIZONTAL_SPACES = /[\t \u00a0]+/g
-
-export function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === "object" && value !== null && !Array.isArray(value)
-}
 
 /** Returns a string or number as trimmed text, and any other value as an empty string. */
 export function readText(value: unknown): string {

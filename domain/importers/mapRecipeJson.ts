@@ -1,6 +1,8 @@
+import type { JsonObject } from "@/domain/json"
+
 import { mapCroutonRecipe } from "./crouton"
 import type { MappedRecipe, NoteLabels } from "./draftParts"
-import { type JsonObject, readObjects } from "./jsonValues"
+import { readObjects } from "./jsonValues"
 import { mapMealieRecipe } from "./mealie"
 import { mapMelaRecipe } from "./mela"
 import { mapPaprikaRecipe } from "./paprika"

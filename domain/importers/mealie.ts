@@ -1,3 +1,5 @@
+import { isJsonObject, type JsonObject } from "@/domain/json"
+
 import {
   createNote,
   createSteps,
@@ -10,8 +12,6 @@ import {
   toSectionHeading,
 } from "./draftParts"
 import {
-  isJsonObject,
-  type JsonObject,
   readList,
   readName,
   readNames,

@@ -1,3 +1,5 @@
+import type { JsonObject } from "@/domain/json"
+
 import {
   createNote,
   createSteps,
@@ -8,14 +10,7 @@ import {
   readWebUrl,
   toSectionHeading,
 } from "./draftParts"
-import {
-  type JsonObject,
-  readLines,
-  readList,
-  readNames,
-  readSingleLine,
-  readText,
-} from "./jsonValues"
+import { readLines, readList, readNames, readSingleLine, readText } from "./jsonValues"
 
 const MARKDOWN_HEADING = /^#+\s*(?=[^#\s])/
 

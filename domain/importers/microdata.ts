@@ -1,6 +1,6 @@
-import { type AnyNode, type Element, isTag, isText } from "domhandler"
+import type { JsonObject } from "@/domain/json"
 
-import type { JsonObject } from "./jsonValues"
+import { type AnyNode, type Element, isTag, isText } from "domhandler"
 
 const MAX_DEPTH = 200
 const MAX_RECIPE_COUNT = 20

@@ -1,3 +1,5 @@
+import type { JsonObject } from "@/domain/json"
+
 import {
   createNote,
   createSteps,
@@ -7,14 +9,7 @@ import {
   readBase64Photos,
   readWebUrl,
 } from "./draftParts"
-import {
-  type JsonObject,
-  readLines,
-  readNames,
-  readObjects,
-  readSingleLine,
-  readText,
-} from "./jsonValues"
+import { readLines, readNames, readObjects, readSingleLine, readText } from "./jsonValues"
 
 export function mapPaprikaRecipe(recipe: JsonObject, labels: NoteLabels): MappedRecipe {
   const paragraphs = [recipe.description, recipe.notes, recipe.nutritional_info].map(readText)

@@ -4,17 +4,11 @@ import { decodeHTML } from "entities"
 import { parseDocument } from "htmlparser2"
 import { jsonrepair } from "jsonrepair"
 
+import { isJsonObject, type JsonObject } from "@/domain/json"
 import type { RecipeDraft } from "@/domain/recipes/draft"
 
 import { type NoteLabels, readWebUrl } from "./draftParts"
-import {
-  isJsonObject,
-  type JsonObject,
-  readList,
-  readObjects,
-  readSingleLine,
-  readText,
-} from "./jsonValues"
+import { readList, readObjects, readSingleLine, readText } from "./jsonValues"
 import { readMicrodataRecipes } from "./microdata"
 import { restoreAmounts } from "./pageAmounts"
 import { findSchemaOrgRecipes, mapSchemaOrgRecipe } from "./schemaOrg"

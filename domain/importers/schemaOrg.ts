@@ -1,3 +1,4 @@
+import { isJsonObject, type JsonObject } from "@/domain/json"
 import type { RecipeDraft } from "@/domain/recipes/draft"
 
 import {
@@ -10,16 +11,7 @@ import {
   toSectionHeading,
 } from "./draftParts"
 import { readHtmlText } from "./htmlText"
-import {
-  isJsonObject,
-  type JsonObject,
-  readLines,
-  readList,
-  readName,
-  readNames,
-  readSingleLine,
-  readText,
-} from "./jsonValues"
+import { readLines, readList, readName, readNames, readSingleLine, readText } from "./jsonValues"
 
 const MAX_NESTING_DEPTH = 12
 

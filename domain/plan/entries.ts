@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@/domain/dates/calendarDate"
 import type { NewRecordFields } from "@/domain/records/defaults"
 import type { MealRecord, PlanEntry, Recipe, RecordFields } from "@/domain/records/types"
+import { compareCodeUnits } from "@/domain/text/compare"
 import { normalizeName } from "@/domain/text/normalize"
 
 export function groupEntriesByDate(entries: readonly PlanEntry[]): Map<CalendarDate, PlanEntry[]> {
@@ -12,9 +13,7 @@ export function groupEntriesByDate(entries: readonly PlanEntry[]): Map<CalendarD
 }
 
 export function sortByCreation<T extends { createdAt: string }>(records: readonly T[]): T[] {
-  return [...records].sort(
-    (a, b) => Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt),
-  )
+  return [...records].sort((a, b) => compareCodeUnits(a.createdAt, b.createdAt))
 }
 
 /** An entry that is eaten ahead of its day is logged today. */

@@ -1,4 +1,5 @@
 import type { Recipe } from "@/domain/records/types"
+import { compareCodeUnits } from "@/domain/text/compare"
 import { normalizeName, normalizeSearchText } from "@/domain/text/normalize"
 
 import {
@@ -88,16 +89,12 @@ export function createRecipeEntries(
     .filter(({ sources }) => sources.length > 0)
 }
 
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second)
-}
-
 const COMPARATORS: Record<RecipeSortOrder, (first: RecipeEntry, second: RecipeEntry) => number> = {
-  newest: (first, second) => compareText(second.recipe.createdAt, first.recipe.createdAt),
-  title: (first, second) => compareText(first.keys.title, second.keys.title),
+  newest: (first, second) => compareCodeUnits(second.recipe.createdAt, first.recipe.createdAt),
+  title: (first, second) => compareCodeUnits(first.keys.title, second.keys.title),
   mostCooked: (first, second) => second.stats.cookCount - first.stats.cookCount,
   recentlyCooked: (first, second) =>
-    compareText(second.stats.lastCookedAt ?? "", first.stats.lastCookedAt ?? ""),
+    compareCodeUnits(second.stats.lastCookedAt ?? "", first.stats.lastCookedAt ?? ""),
 }
 
 export function sortRecipeEntries(

@@ -1,7 +1,8 @@
 import * as fc from "fast-check"
 
+import type { JsonObject } from "@/domain/json"
+
 import { applyChange, createChange, mergeChanges } from "./changes"
-import type { JsonObject } from "./json"
 
 function buildChange(changedFields: JsonObject, baseFields: JsonObject = {}) {
   return { changedFields, baseFields, changedAt: "2027-01-01T00:00:00.000Z" }

@@ -1,4 +1,4 @@
-import { isEqualJson, type JsonObject } from "./json"
+import { isEqualJson, type JsonObject } from "@/domain/json"
 
 export const MEDIA_FIELDS = ["photoUrls", "scenePhotoUrls", "audioUrls"]
 

@@ -1,7 +1,6 @@
+import type { JsonObject } from "@/domain/json"
 import { RECORD_DEFAULTS } from "@/domain/records/defaults"
 import type { Collection, RecordsByCollection } from "@/domain/records/types"
-
-import type { JsonObject } from "./json"
 
 export const COLLECTIONS = Object.keys(RECORD_DEFAULTS) as Collection[]
 

@@ -1,5 +1,6 @@
+import { isJsonObject, parseJsonObject, type JsonObject } from "@/domain/json"
+
 import { applyChange, mergeChanges, type Change } from "./changes"
-import { isJsonObject, parseJsonObject, type JsonObject } from "./json"
 
 export interface SentChange extends Change {
   changeId: string

@@ -1,4 +1,4 @@
-import { isJsonObject, type JsonObject } from "./json"
+import { isJsonObject, type JsonObject } from "@/domain/json"
 
 // A valid surrogate pair matches the first alternative, so the second matches only lone halves.
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g

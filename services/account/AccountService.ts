@@ -1,4 +1,4 @@
-import { parseJsonObject } from "@/domain/sync/json"
+import { parseJsonObject } from "@/domain/json"
 import { convertToCreate } from "@/domain/sync/localRecord"
 import { sanitizeText } from "@/domain/sync/sanitizeFields"
 import { getData } from "@/services/api/createApi"

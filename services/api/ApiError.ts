@@ -1,4 +1,4 @@
-import { parseJsonObject } from "@/domain/sync/json"
+import { parseJsonObject } from "@/domain/json"
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429]
 

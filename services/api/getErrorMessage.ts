@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-import { isJsonObject } from "@/domain/sync/json"
+import { isJsonObject } from "@/domain/json"
 import { en } from "@/i18n/en"
 
 /**

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla"
 
-import { parseJsonObject } from "@/domain/sync/json"
+import { parseJsonObject } from "@/domain/json"
 import type { SyncError } from "@/domain/sync/localRecord"
 import type { Connection } from "@/services/api/Connection"
 import type { Ids } from "@/services/device/ids"

@@ -1,5 +1,5 @@
+import type { JsonObject } from "@/domain/json"
 import { MEDIA_FIELDS } from "@/domain/sync/changes"
-import type { JsonObject } from "@/domain/sync/json"
 
 const listedUrlsByList = new WeakMap<object, Set<string>>()
 

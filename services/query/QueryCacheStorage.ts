@@ -8,7 +8,7 @@ import {
   type Persister,
 } from "@tanstack/react-query-persist-client"
 
-import { isJsonObject, parseJsonObject } from "@/domain/sync/json"
+import { isJsonObject, parseJsonObject } from "@/domain/json"
 import { ApiError } from "@/services/api/ApiError"
 import type { Device } from "@/services/device/device"
 

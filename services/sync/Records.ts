@@ -1,9 +1,9 @@
 import { v5 as createNameBasedUuid } from "uuid"
 
+import type { JsonObject } from "@/domain/json"
 import { RECORD_DEFAULTS, type NewRecordFields } from "@/domain/records/defaults"
 import type { Collection, RecordFields, RecordsByCollection } from "@/domain/records/types"
 import { createChange } from "@/domain/sync/changes"
-import type { JsonObject } from "@/domain/sync/json"
 import { addEdit, getCurrentFields, type SyncError } from "@/domain/sync/localRecord"
 import { sanitizeFields } from "@/domain/sync/sanitizeFields"
 import { COLLECTIONS, toRecord } from "@/domain/sync/collections"

@@ -1,4 +1,4 @@
-import { isEqualJson } from "@/domain/sync/json"
+import { isEqualJson } from "@/domain/json"
 import { getData } from "@/services/api/createApi"
 
 import { pushChanges, type SyncDependencies } from "./pushChanges"

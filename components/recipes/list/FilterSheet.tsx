@@ -8,7 +8,7 @@ import { Section } from "@/components/Section"
 import { Sheet } from "@/components/Sheet"
 import { countLabels, RECIPE_LABELS, RECIPE_SORT_ORDERS } from "@/domain/recipes/recipeList"
 import { countTags } from "@/domain/recipes/tags"
-import { toggleItem } from "@/domain/recipes/toggleItem"
+import { toggleItem } from "@/domain/toggleItem"
 import type { RecipeListState } from "@/hooks/recipes/useRecipeList"
 
 /** An imported collection can have thousands of tags. The search field finds the rarer ones. */

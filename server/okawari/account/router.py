@@ -1,23 +1,13 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from okawari.account.deletion import delete_user
-from okawari.account.models import User
 from okawari.account.schemas import Account, AccountUpdate
+from okawari.account.users import load_user
 from okawari.dependencies import CurrentUser, DatabaseSession
-from okawari.errors import UnauthenticatedError
 
 router = APIRouter(prefix="/account", tags=["account"])
-
-
-async def load_user(session: AsyncSession, user_id: UUID) -> User:
-    user = await session.get(User, user_id)
-    if user is None:
-        raise UnauthenticatedError("The account is deleted")
-    return user
 
 
 @router.get("")

@@ -8,7 +8,7 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from okawari.account.models import User
-from okawari.errors import UnauthenticatedError
+from okawari.account.users import load_user
 from okawari.imports.errors import ImportQuotaExceededError
 from okawari.imports.models import CountedImport
 from okawari.imports.schemas import ImportQuota
@@ -32,15 +32,6 @@ def compute_quota(user: User, local_month: str) -> ImportQuota:
         limit=MONTHLY_IMPORT_LIMIT,
         resets_on=date(year + month_number // 12, month_number % 12 + 1, 1),
     )
-
-
-async def load_user(session: AsyncSession, user_id: UUID, *, with_lock: bool = False) -> User:
-    user = await session.get(
-        User, user_id, with_for_update={"key_share": True} if with_lock else None
-    )
-    if user is None:
-        raise UnauthenticatedError("The account has been deleted")
-    return user
 
 
 async def is_counted(session: AsyncSession, user_id: UUID, request_digest: str) -> bool:

@@ -4,8 +4,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, File, Query, Request
 
+from okawari.account.users import load_user
 from okawari.dependencies import ClientIp, Context, CurrentUser, DatabaseSession, OptionalUser
-from okawari.imports.quota import compute_quota, get_local_month, load_user
+from okawari.imports.quota import compute_quota, get_local_month
 from okawari.imports.schemas import (
     ImportQuota,
     PhotoImportRequest,
